@@ -1,0 +1,17 @@
+from alembic import context
+from geoalchemy2 import alembic_helpers
+from sqlalchemy import NullPool, create_engine
+
+from roadstead.config import Settings
+from roadstead.models import metadata
+
+with create_engine(Settings().database_url, poolclass=NullPool).connect() as connection:
+    context.configure(
+        connection=connection,
+        target_metadata=metadata,
+        include_object=alembic_helpers.include_object,
+        process_revision_directives=alembic_helpers.writer,
+        render_item=alembic_helpers.render_item,
+    )
+    with context.begin_transaction():
+        context.run_migrations()

@@ -1,0 +1,197 @@
+"""Tables."""
+
+import sqlalchemy as sa
+import sqlmodel
+from alembic import op
+from geoalchemy2 import Geometry
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "job_runs",
+        sa.Column("job_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.PrimaryKeyConstraint("job_name", "day", name=op.f("pk_job_runs")),
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("password_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("display_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("boat_name", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("home_port", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("avatar_key", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("is_email_verified", sa.Boolean(), nullable=False),
+        sa.Column("is_moderator", sa.Boolean(), nullable=False),
+        sa.Column("is_suspended", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.CheckConstraint(
+            "char_length(display_name) BETWEEN 2 AND 40", name=op.f("ck_users_display_name")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("avatar_key", name=op.f("uq_users_avatar_key")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "blocks",
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("blocked_user_id", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.CheckConstraint("user_id <> blocked_user_id", name=op.f("ck_blocks_other_user")),
+        sa.ForeignKeyConstraint(
+            ["blocked_user_id"],
+            ["users.id"],
+            name=op.f("fk_blocks_blocked_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_blocks_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "blocked_user_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(op.f("ix_blocks_blocked_user_id"), "blocks", ["blocked_user_id"], unique=False)
+    op.create_table(
+        "email_codes",
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("purpose", sa.Text(), nullable=False),
+        sa.Column("code_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.CheckConstraint("purpose IN ('verify', 'reset')", name=op.f("ck_email_codes_purpose")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_email_codes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "purpose", name=op.f("pk_email_codes")),
+    )
+    op.create_table(
+        "idempotency_records",
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("operation", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("response_json", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_idempotency_records_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "key", name=op.f("pk_idempotency_records")),
+    )
+    op.create_geospatial_table(
+        "places",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("type", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lon", sa.Float(), nullable=False),
+        sa.Column(
+            "position",
+            Geometry(
+                geometry_type="POINT",
+                srid=4326,
+                dimension=2,
+                spatial_index=False,
+                from_text="ST_GeomFromEWKT",
+                name="geometry",
+            ),
+            sa.Computed("ST_SetSRID(ST_MakePoint(lon, lat), 4326)", persisted=True),
+            nullable=True,
+        ),
+        sa.Column("country_code", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("time_zone", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("depth_min_m", sa.Float(), nullable=True),
+        sa.Column("depth_max_m", sa.Float(), nullable=True),
+        sa.Column("seabed", sa.Text(), nullable=True),
+        sa.Column("shelter_from", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("services", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("amenities", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("phone", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("vhf_channel", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("description", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("source", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("source_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("license", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("created_by", sa.BigInteger(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("merged_into", sa.BigInteger(), nullable=True),
+        sa.Column("rating_sum", sa.Integer(), nullable=False),
+        sa.Column("review_count", sa.Integer(), nullable=False),
+        sa.Column("favourite_count", sa.Integer(), nullable=False),
+        sa.Column("view_count", sa.Integer(), nullable=False),
+        sa.Column("recent_view_count", sa.Integer(), nullable=False),
+        sa.Column("popularity", sa.Float(), nullable=False),
+        sa.Column("warning_count", sa.Integer(), nullable=False),
+        sa.Column("has_prohibition", sa.Boolean(), nullable=False),
+        sa.Column("cover_photo_key", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.CheckConstraint(
+            "seabed IN ('sand', 'mud', 'weed', 'rock', 'mixed')", name=op.f("ck_places_seabed")
+        ),
+        sa.CheckConstraint(
+            "status IN ('active', 'hidden', 'merged')", name=op.f("ck_places_status")
+        ),
+        sa.CheckConstraint("type IN ('anchorage', 'marina', 'port')", name=op.f("ck_places_type")),
+        sa.CheckConstraint("depth_min_m <= depth_max_m", name=op.f("ck_places_depth_order")),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_places_created_by"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["merged_into"], ["places.id"], name=op.f("fk_places_merged_into"), ondelete="RESTRICT"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_places")),
+        sa.UniqueConstraint("source", "source_id", name=op.f("uq_places_source_source_id")),
+    )
+    op.create_geospatial_index(
+        "idx_places_position",
+        "places",
+        ["position"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_ops={},
+    )
+    op.create_index(op.f("ix_places_created_by"), "places", ["created_by"], unique=False)
+    op.create_index(op.f("ix_places_merged_into"), "places", ["merged_into"], unique=False)
+    op.create_table(
+        "session_tokens",
+        sa.Column("token_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_session_tokens_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_session_tokens")),
+    )
+    op.create_index(op.f("ix_session_tokens_user_id"), "session_tokens", ["user_id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_session_tokens_user_id"), table_name="session_tokens")
+    op.drop_table("session_tokens")
+    op.drop_index(op.f("ix_places_merged_into"), table_name="places")
+    op.drop_index(op.f("ix_places_created_by"), table_name="places")
+    op.drop_geospatial_index(
+        "idx_places_position", table_name="places", postgresql_using="gist", column_name="position"
+    )
+    op.drop_geospatial_table("places")
+    op.drop_table("idempotency_records")
+    op.drop_table("email_codes")
+    op.drop_index(op.f("ix_blocks_blocked_user_id"), table_name="blocks")
+    op.drop_table("blocks")
+    op.drop_table("users")
+    op.drop_table("rate_limit_counters")
+    op.drop_table("job_runs")

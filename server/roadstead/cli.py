@@ -1,0 +1,40 @@
+"""The `roadstead` command for operators."""
+
+import typer
+
+import roadstead.models  # noqa: F401
+from roadstead.auth.service import find_user_by_email
+from roadstead.config import Settings
+from roadstead.database import Database
+from roadstead.forum.seed import seed_categories
+from roadstead.groups.seed import seed_groups
+from roadstead.guides.seed import seed_guides
+from roadstead.imports.command import import_places
+from roadstead.imports.seed import seed_places
+
+app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+app.command("import-places")(import_places)
+
+
+@app.command("seed")
+def seed_database() -> None:
+    """Load places, guides, groups and forum categories. Safe to repeat; keeps every edit."""
+    with Database(Settings()).begin_transaction() as session:
+        seed_places(session)
+        seed_guides(session)
+        seed_groups(session)
+        seed_categories(session)
+    typer.echo("Reference data is up to date.")
+
+
+@app.command("grant-moderator")
+def grant_moderator(email: str) -> None:
+    """Make the member with this verified email address a moderator."""
+    with Database(Settings()).begin_transaction() as session:
+        user = find_user_by_email(session, email)
+        if user is None:
+            raise typer.BadParameter(f"No account has the address {email}. Sign up first.")
+        if not user.is_email_verified:
+            raise typer.BadParameter(f"{email} is not verified. Enter the mailed code first.")
+        user.is_moderator = True
+    typer.echo(f"{user.display_name} is now a moderator.")

@@ -1,0 +1,68 @@
+"""The connection pool and the transaction that spans a request."""
+
+from collections.abc import AsyncIterator, Iterator
+from contextlib import asynccontextmanager, contextmanager
+from typing import Annotated
+
+import anyio
+from fastapi import Depends, Request
+from fastapi.concurrency import contextmanager_in_threadpool
+from sqlmodel import Session, create_engine
+
+from roadstead.config import Settings
+
+CONNECT_TIMEOUT_SECONDS = 5
+
+
+class Database:
+    def __init__(self, settings: Settings) -> None:
+        self.engine = create_engine(
+            settings.database_url,
+            pool_size=settings.database_pool_size,
+            max_overflow=2,  # For scheduled jobs, which bypass the semaphore.
+            pool_pre_ping=True,
+            hide_parameters=True,
+            connect_args={
+                "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+                "options": "-c timezone=UTC -c jit=off",
+                # A generic plan cannot tell a bay-sized bbox from a sea-sized one.
+                "prepare_threshold": None,
+            },
+        )
+        # Requests wait for a connection here, not in the thread pool. Otherwise they could
+        # occupy every thread while the requests that hold connections need one to finish.
+        self._connection_semaphore = anyio.Semaphore(settings.database_pool_size)
+
+    @contextmanager
+    def begin_transaction(self) -> Iterator[Session]:
+        """Yield a session that commits on success and rolls back on an exception."""
+        with Session(self.engine, expire_on_commit=False) as session:
+            yield session
+            session.commit()
+
+    @asynccontextmanager
+    async def begin_request_transaction(self) -> AsyncIterator[Session]:
+        """Run `begin_transaction` without blocking the event loop."""
+        async with (
+            self._connection_semaphore,
+            contextmanager_in_threadpool(self.begin_transaction()) as session,
+        ):
+            yield session
+
+
+async def get_database(request: Request) -> Database:
+    database: Database = request.app.state.database
+    return database
+
+
+DatabaseDependency = Annotated[Database, Depends(get_database)]
+
+
+async def get_session(database: DatabaseDependency) -> AsyncIterator[Session]:
+    async with database.begin_request_transaction() as session:
+        yield session
+
+
+# The function scope commits before the response is sent, and releases the connection before a
+# stream starts.
+SessionDependency = Annotated[Session, Depends(get_session, scope="function")]

@@ -1,0 +1,5 @@
+from sqlmodel import Session
+
+
+def seed_groups(session: Session) -> None:
+    pass

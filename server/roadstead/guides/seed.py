@@ -1,0 +1,5 @@
+from sqlmodel import Session
+
+
+def seed_guides(session: Session) -> None:
+    pass

@@ -1,0 +1,2 @@
+def import_places() -> None:
+    raise NotImplementedError

@@ -1,0 +1,5 @@
+from sqlmodel import Session
+
+
+def seed_places(session: Session) -> None:
+    pass

@@ -1,0 +1,5 @@
+from sqlmodel import Session
+
+
+def roll_up_views(session: Session) -> None:
+    pass
