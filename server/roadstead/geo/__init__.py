@@ -1,0 +1,1 @@
+"""Coverage, countries, shoreline and shelter, computed from bundled data without a database."""

@@ -1,0 +1,6 @@
+"""Paths of the bundled geographic data files. `docs/data.md` describes each one."""
+
+from roadstead.config import DATA_DIRECTORY
+
+COVERAGE_PATH = DATA_DIRECTORY / "coverage.geojson"
+SHORELINE_PATH = DATA_DIRECTORY / "shoreline.zip"
