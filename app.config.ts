@@ -1,0 +1,74 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'org.roadstead.app';
+const LIGHT_BACKGROUND = '#F6F3EC';
+const DARK_BACKGROUND = '#0B1B26';
+
+/** Returns API_URL, the server address of a release. Development builds leave it unset. */
+function readApiUrl(): string | undefined {
+  const apiUrl = process.env.API_URL?.replace(/\/+$/, '');
+  if (apiUrl && !apiUrl.startsWith('https://')) {
+    throw new Error(`API_URL must start with https://, but is "${apiUrl}".`);
+  }
+  return apiUrl || undefined;
+}
+
+const config: ExpoConfig = {
+  name: 'Roadstead',
+  slug: 'roadstead',
+  scheme: 'roadstead',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      backgroundColor: DARK_BACKGROUND,
+    },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    'expo-font',
+    'expo-image',
+    '@react-native-community/datetimepicker',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Roadstead shows your boat on the chart and finds anchorages and marinas near you.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Roadstead opens your photos so you can share one with other sailors.',
+        cameraPermission: 'Roadstead uses the camera so you can share a photo with other sailors.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: LIGHT_BACKGROUND,
+        dark: { image: './assets/splash-icon-dark.png', backgroundColor: DARK_BACKGROUND },
+      },
+    ],
+  ],
+  extra: { apiUrl: readApiUrl(), apiPort: process.env.API_PORT ?? '8000' },
+};
+
+export default config;

@@ -1,0 +1,39 @@
+import type { BoatPosition, LocationPermission } from '@/platform/types';
+
+/** The state of the simulated phone. */
+export type DeviceSettings = {
+  apiUrl: string | null;
+  /** Null simulates a phone with no GPS fix. */
+  boat: BoatPosition | null;
+  locationPermission: LocationPermission;
+  isPhotoAccessAllowed: boolean;
+  canCall: boolean;
+  freeBytes: number;
+};
+
+/** What the app asked the simulated phone to do since the page loaded. */
+export type DeviceLog = {
+  dialedNumbers: string[];
+  sharedTexts: string[];
+  settingsOpenCount: number;
+};
+
+declare global {
+  interface Window {
+    /** Controls the simulated phone from the browser console and from Playwright. */
+    device: { update(changes: Partial<DeviceSettings>): void; log: DeviceLog };
+  }
+}
+
+export const DEVICE_SETTINGS_KEY = 'preview.device';
+export const TOKEN_KEY = 'preview.token';
+
+export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
+  apiUrl: null,
+  // The Bay of Palma, Mallorca.
+  boat: { lat: 39.5, lon: 2.6, accuracyM: 12, headingDeg: 245 },
+  locationPermission: 'granted',
+  isPhotoAccessAllowed: true,
+  canCall: true,
+  freeBytes: 8 * 1024 ** 3,
+};
