@@ -18,6 +18,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("job_name", "day", name=op.f("pk_job_runs")),
     )
     op.create_table(
+        "place_index_cells",
+        sa.Column("key", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_place_index_cells")),
+    )
+    op.create_table(
         "rate_limit_counters",
         sa.Column("key_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
@@ -116,6 +122,7 @@ def upgrade() -> None:
         sa.Column("depth_max_m", sa.Float(), nullable=True),
         sa.Column("seabed", sa.Text(), nullable=True),
         sa.Column("shelter_from", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("estimated_shelter_from", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("services", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("amenities", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("phone", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
@@ -128,6 +135,7 @@ def upgrade() -> None:
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("has_member_edit", sa.Boolean(), nullable=False),
         sa.Column("status", sa.Text(), nullable=False),
         sa.Column("merged_into", sa.BigInteger(), nullable=True),
         sa.Column("rating_sum", sa.Integer(), nullable=False),
@@ -135,10 +143,13 @@ def upgrade() -> None:
         sa.Column("favourite_count", sa.Integer(), nullable=False),
         sa.Column("view_count", sa.Integer(), nullable=False),
         sa.Column("recent_view_count", sa.Integer(), nullable=False),
-        sa.Column("popularity", sa.Float(), nullable=False),
         sa.Column("warning_count", sa.Integer(), nullable=False),
         sa.Column("has_prohibition", sa.Boolean(), nullable=False),
         sa.Column("cover_photo_key", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("popularity", sa.Float(), nullable=False),
+        sa.Column("search_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("index_cell_key", sa.Integer(), nullable=True),
+        sa.Column("index_row_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.CheckConstraint(
             "seabed IN ('sand', 'mud', 'weed', 'rock', 'mixed')", name=op.f("ck_places_seabed")
         ),
@@ -165,7 +176,39 @@ def upgrade() -> None:
         postgresql_ops={},
     )
     op.create_index(op.f("ix_places_created_by"), "places", ["created_by"], unique=False)
+    op.create_index(op.f("ix_places_index_cell_key"), "places", ["index_cell_key"], unique=False)
+    op.create_index(
+        op.f("ix_places_lon_lat_popularity_id"),
+        "places",
+        ["lon", "lat", "popularity", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active'"),
+    )
     op.create_index(op.f("ix_places_merged_into"), "places", ["merged_into"], unique=False)
+    op.create_index(
+        op.f("ix_places_popularity_id_lon_lat"),
+        "places",
+        ["popularity", "id", "lon", "lat"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
+        "ix_places_search_name_prefix",
+        "places",
+        ["search_name"],
+        unique=False,
+        postgresql_ops={"search_name": "text_pattern_ops"},
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
+        "ix_places_search_name_trigram",
+        "places",
+        ["search_name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+        postgresql_where=sa.text("status = 'active'"),
+    )
     op.create_table(
         "session_tokens",
         sa.Column("token_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -177,12 +220,68 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_session_tokens")),
     )
     op.create_index(op.f("ix_session_tokens_user_id"), "session_tokens", ["user_id"], unique=False)
+    op.create_table(
+        "place_edits",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("place_id", sa.BigInteger(), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=True),
+        sa.Column("source", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("changed_fields", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("reverted_edit_id", sa.BigInteger(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["places.id"], name=op.f("fk_place_edits_place_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["reverted_edit_id"],
+            ["place_edits.id"],
+            name=op.f("fk_place_edits_reverted_edit_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_place_edits_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_place_edits")),
+        sa.UniqueConstraint("place_id", "version", name=op.f("uq_place_edits_place_id_version")),
+    )
+    op.create_index(
+        op.f("ix_place_edits_reverted_edit_id"), "place_edits", ["reverted_edit_id"], unique=False
+    )
+    op.create_index(op.f("ix_place_edits_user_id"), "place_edits", ["user_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_place_edits_user_id"), table_name="place_edits")
+    op.drop_index(op.f("ix_place_edits_reverted_edit_id"), table_name="place_edits")
+    op.drop_table("place_edits")
     op.drop_index(op.f("ix_session_tokens_user_id"), table_name="session_tokens")
     op.drop_table("session_tokens")
+    op.drop_index(
+        "ix_places_search_name_trigram",
+        table_name="places",
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.drop_index(
+        "ix_places_search_name_prefix",
+        table_name="places",
+        postgresql_ops={"search_name": "text_pattern_ops"},
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.drop_index(
+        op.f("ix_places_popularity_id_lon_lat"),
+        table_name="places",
+        postgresql_where=sa.text("status = 'active'"),
+    )
     op.drop_index(op.f("ix_places_merged_into"), table_name="places")
+    op.drop_index(
+        op.f("ix_places_lon_lat_popularity_id"),
+        table_name="places",
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.drop_index(op.f("ix_places_index_cell_key"), table_name="places")
     op.drop_index(op.f("ix_places_created_by"), table_name="places")
     op.drop_geospatial_index(
         "idx_places_position", table_name="places", postgresql_using="gist", column_name="position"
@@ -194,4 +293,5 @@ def downgrade() -> None:
     op.drop_table("blocks")
     op.drop_table("users")
     op.drop_table("rate_limit_counters")
+    op.drop_table("place_index_cells")
     op.drop_table("job_runs")

@@ -4,6 +4,7 @@ from itertools import count
 from roadstead.auth.hashing import hash_password
 from roadstead.auth.models import User
 from roadstead.auth.service import create_token
+from roadstead.places.creation import insert_places
 from roadstead.places.models import Place
 
 PASSWORD = "correct horse battery"
@@ -54,5 +55,5 @@ class Factory:
         }
         with self.database.begin_transaction() as session:
             place = Place(**defaults | fields)
-            session.add(place)
+            insert_places(session, [place])
         return place

@@ -1,0 +1,1 @@
+"""The compact copy of every active place that phones keep, split into versioned cells."""
