@@ -1,20 +1,24 @@
 from typing import Literal
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 from sqlmodel import select
 
 from roadstead.database import SessionDependency
 from roadstead.schemas import ResponseSchema
+from roadstead.weather.dependencies import get_forecast_store
+from roadstead.weather.schemas import NewestRun
+from roadstead.weather.service import describe_newest_run
 
 router = APIRouter(tags=["health"])
 
 
 class Health(ResponseSchema):
     status: Literal["ok"]
+    forecast: NewestRun | None
 
 
 @router.get("/health")
-def get_health(session: SessionDependency) -> Health:
+def get_health(session: SessionDependency, request: Request) -> Health:
     """Answer 503 while the database is unreachable."""
     session.exec(select(1))
-    return Health(status="ok")
+    return Health(status="ok", forecast=describe_newest_run(get_forecast_store(request).runs))
