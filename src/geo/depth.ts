@@ -25,7 +25,11 @@ export function formatDepth(depthMeters: number, unit: DepthUnit): string {
 }
 
 /** "5–12", "From 5" or "Up to 12", without the unit. Null when neither depth is known. */
-export function formatDepthRangeValue(minMeters: OptionalDepth, maxMeters: OptionalDepth, unit: DepthUnit): string | null {
+export function formatDepthRangeValue(
+  minMeters: OptionalDepth,
+  maxMeters: OptionalDepth,
+  unit: DepthUnit,
+): string | null {
   const min = typeof minMeters === 'number' ? formatDepthValue(minMeters, unit) : null;
   const max = typeof maxMeters === 'number' ? formatDepthValue(maxMeters, unit) : null;
   if (min === null) {
@@ -38,7 +42,11 @@ export function formatDepthRangeValue(minMeters: OptionalDepth, maxMeters: Optio
 }
 
 /** "5–12 m". Null when neither depth is known. */
-export function formatDepthRange(minMeters: OptionalDepth, maxMeters: OptionalDepth, unit: DepthUnit): string | null {
+export function formatDepthRange(
+  minMeters: OptionalDepth,
+  maxMeters: OptionalDepth,
+  unit: DepthUnit,
+): string | null {
   const range = formatDepthRangeValue(minMeters, maxMeters, unit);
   return range === null ? null : `${range} ${unit}`;
 }

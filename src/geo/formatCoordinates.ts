@@ -2,7 +2,12 @@ import type { Position } from '@/geo/position';
 
 const THOUSANDTHS_PER_DEGREE = 60_000;
 
-function formatAngle(angle: number, degreeDigitCount: number, positive: string, negative: string): string {
+function formatAngle(
+  angle: number,
+  degreeDigitCount: number,
+  positive: string,
+  negative: string,
+): string {
   // Rounding before the split carries 59.9996′ into the degrees instead of printing 60.000′.
   const thousandths = Math.round(Math.abs(angle) * THOUSANDTHS_PER_DEGREE);
   const degrees = String(Math.floor(thousandths / THOUSANDTHS_PER_DEGREE));

@@ -84,7 +84,9 @@ export function parseCoordinates(text: string): Position | null {
   }
   const normalizedText = normalizeSymbols(text);
   const position = parseDecimalPair(normalizedText) ?? parseHemispherePair(normalizedText);
-  return position && Math.abs(position.lat) <= 90 && Math.abs(position.lon) <= 180 ? position : null;
+  return position && Math.abs(position.lat) <= 90 && Math.abs(position.lon) <= 180
+    ? position
+    : null;
 }
 
 /** True when `text` has several numbers and only coordinate symbols, whether or not it parses. */

@@ -1,7 +1,13 @@
 import { createContext, type ReactNode, useContext } from 'react';
 import { type StyleSheet, useColorScheme } from 'react-native';
 
-import { type Colors, type ColorScheme, colorsByScheme, type Shadows, shadowsByScheme } from '@/ui/theme/tokens';
+import {
+  type Colors,
+  type ColorScheme,
+  colorsByScheme,
+  type Shadows,
+  shadowsByScheme,
+} from '@/ui/theme/tokens';
 
 export type ThemePreference = ColorScheme | 'system';
 

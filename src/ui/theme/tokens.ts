@@ -103,4 +103,9 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 
 export const radii = { tag: 8, card: 12, button: 14, sheet: 22, round: 999 } as const;
 
-export const sizes = { touchTarget: 44, mapControl: 48, control: 52, maxContentWidth: 640 } as const;
+export const sizes = {
+  touchTarget: 44,
+  mapControl: 48,
+  control: 52,
+  maxContentWidth: 640,
+} as const;

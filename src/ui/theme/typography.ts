@@ -13,7 +13,12 @@ export const textVariants = {
   title: { fontFamily: fontFamilies.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
   value: { fontFamily: fontFamilies.bold, fontSize: 24, lineHeight: 30, letterSpacing: -0.4 },
   heading: { fontFamily: fontFamilies.bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
-  rowTitle: { fontFamily: fontFamilies.semibold, fontSize: 16, lineHeight: 22, letterSpacing: -0.1 },
+  rowTitle: {
+    fontFamily: fontFamilies.semibold,
+    fontSize: 16,
+    lineHeight: 22,
+    letterSpacing: -0.1,
+  },
   body: { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 23, letterSpacing: -0.1 },
   label: { fontFamily: fontFamilies.semibold, fontSize: 15, lineHeight: 20, letterSpacing: -0.1 },
   detail: { fontFamily: fontFamilies.regular, fontSize: 15, lineHeight: 20, letterSpacing: -0.1 },

@@ -1,0 +1,59 @@
+// The package index would bundle the font of every icon set.
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { type StyleProp, type TextStyle, View } from 'react-native';
+
+import { useTheme } from '@/ui/theme/ThemeProvider';
+import type { ColorName } from '@/ui/theme/tokens';
+
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+  style?: StyleProp<TextStyle>;
+}
+
+/** Decorative: the surrounding control or text carries the accessible name. */
+export function Icon({ name, size = 20, color = 'textPrimary', style }: IconProps) {
+  const { colors } = useTheme();
+  return (
+    <MaterialCommunityIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+      style={style}
+    />
+  );
+}
+
+interface IconDiscProps {
+  icon: IconName;
+  size?: number;
+  color?: ColorName;
+  backgroundColor?: ColorName;
+}
+
+export function IconDisc({
+  icon,
+  size = 40,
+  color = 'accent',
+  backgroundColor = 'accentTint',
+}: IconDiscProps) {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size / 2,
+        alignItems: 'center',
+        justifyContent: 'center',
+        backgroundColor: colors[backgroundColor],
+      }}
+    >
+      <Icon name={icon} size={Math.round(size * 0.55)} color={color} />
+    </View>
+  );
+}
