@@ -221,6 +221,47 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_session_tokens_user_id"), "session_tokens", ["user_id"], unique=False)
     op.create_table(
+        "media",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("place_id", sa.BigInteger(), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=True),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("storage_key", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("caption", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("warning_category", sa.Text(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("is_under_review", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "(kind = 'warning') = (warning_category IS NOT NULL)",
+            name=op.f("ck_media_warning_has_category"),
+        ),
+        sa.CheckConstraint(
+            "kind <> 'photo' OR storage_key IS NOT NULL", name=op.f("ck_media_photo_has_file")
+        ),
+        sa.CheckConstraint("kind IN ('photo', 'note', 'warning')", name=op.f("ck_media_kind")),
+        sa.CheckConstraint("status IN ('visible', 'hidden')", name=op.f("ck_media_status")),
+        sa.CheckConstraint(
+            "warning_category IN ('hazard', 'prohibition', 'other')",
+            name=op.f("ck_media_warning_category"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["places.id"], name=op.f("fk_media_place_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_media_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+        sa.UniqueConstraint("storage_key", name=op.f("uq_media_storage_key")),
+    )
+    op.create_index(
+        op.f("ix_media_place_id_kind_created_at_id"),
+        "media",
+        ["place_id", "kind", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_media_user_id"), "media", ["user_id"], unique=False)
+    op.create_table(
         "place_edits",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("place_id", sa.BigInteger(), nullable=False),
@@ -249,12 +290,66 @@ def upgrade() -> None:
         op.f("ix_place_edits_reverted_edit_id"), "place_edits", ["reverted_edit_id"], unique=False
     )
     op.create_index(op.f("ix_place_edits_user_id"), "place_edits", ["user_id"], unique=False)
+    op.create_table(
+        "reviews",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("place_id", sa.BigInteger(), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=True),
+        sa.Column("stars", sa.Integer(), nullable=False),
+        sa.Column("text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("visit_date", sa.Date(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.CheckConstraint("status IN ('visible', 'hidden')", name=op.f("ck_reviews_status")),
+        sa.CheckConstraint("stars BETWEEN 1 AND 5", name=op.f("ck_reviews_stars")),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["places.id"], name=op.f("fk_reviews_place_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_reviews_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reviews")),
+        sa.UniqueConstraint("place_id", "user_id", name=op.f("uq_reviews_place_id_user_id")),
+    )
+    op.create_index(
+        op.f("ix_reviews_place_id_updated_at_id"),
+        "reviews",
+        ["place_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_reviews_user_id"), "reviews", ["user_id"], unique=False)
+    op.create_table(
+        "warning_answers",
+        sa.Column("media_id", sa.BigInteger(), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("is_still_there", sa.Boolean(), nullable=False),
+        sa.Column("answered_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media.id"], name=op.f("fk_warning_answers_media_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_warning_answers_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("media_id", "user_id", name=op.f("pk_warning_answers")),
+    )
+    op.create_index(
+        op.f("ix_warning_answers_user_id"), "warning_answers", ["user_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_warning_answers_user_id"), table_name="warning_answers")
+    op.drop_table("warning_answers")
+    op.drop_index(op.f("ix_reviews_user_id"), table_name="reviews")
+    op.drop_index(op.f("ix_reviews_place_id_updated_at_id"), table_name="reviews")
+    op.drop_table("reviews")
     op.drop_index(op.f("ix_place_edits_user_id"), table_name="place_edits")
     op.drop_index(op.f("ix_place_edits_reverted_edit_id"), table_name="place_edits")
     op.drop_table("place_edits")
+    op.drop_index(op.f("ix_media_user_id"), table_name="media")
+    op.drop_index(op.f("ix_media_place_id_kind_created_at_id"), table_name="media")
+    op.drop_table("media")
     op.drop_index(op.f("ix_session_tokens_user_id"), table_name="session_tokens")
     op.drop_table("session_tokens")
     op.drop_index(
