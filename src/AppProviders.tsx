@@ -4,7 +4,9 @@ import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { startConnectivityMonitor } from '@/api/connectivity';
 import { queryClient } from '@/api/queryClient';
+import { restoreSession } from '@/api/session';
 import { BackgroundTasks } from '@/BackgroundTasks';
 import { setAdapters } from '@/platform/adapters';
 import type { Adapters } from '@/platform/types';
@@ -18,7 +20,11 @@ export function AppProviders({ adapters, children }: Props): ReactElement | null
 
   useEffect(() => {
     setAdapters(adapters);
-    void loadPersistedStates().finally(() => setIsHydrated(true));
+    loadPersistedStates()
+      .then(restoreSession)
+      .catch((error) => console.warn('Loading device storage failed.', error))
+      .finally(() => setIsHydrated(true));
+    return startConnectivityMonitor();
   }, [adapters]);
 
   useEffect(() => {

@@ -3,6 +3,7 @@ import { proxy, subscribe } from 'valtio';
 import { deepClone } from 'valtio/utils';
 
 import { mergeEarlyWrites } from '@/storage/mergeEarlyWrites';
+import { createSerialQueue } from '@/storage/serialQueue';
 import { parseValue, serializeValue, type StoredFormat } from '@/storage/storedValue';
 
 const STATE_PREFIX = 'state:';
@@ -34,7 +35,7 @@ function createPersister<State extends object>(
   let isHydrated = false;
   let isDirty = false;
   let unreadableText: string | undefined;
-  let lastSave = Promise.resolve();
+  const enqueue = createSerialQueue();
 
   function hydrate(text: string | null): void {
     const storedState = text === null ? undefined : parseValue(options, text);
@@ -74,10 +75,7 @@ function createPersister<State extends object>(
     }
   }
 
-  function save(): Promise<void> {
-    lastSave = lastSave.then(writeChanges, writeChanges);
-    return lastSave;
-  }
+  const save = () => enqueue(writeChanges);
 
   const notifyInSync = true;
   subscribe(

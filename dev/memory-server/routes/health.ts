@@ -1,0 +1,3 @@
+import { defineRoute, type Route } from '../defineRoute';
+
+export const routes: Route[] = [defineRoute('get', '/health', () => ({ status: 'ok' as const }))];
