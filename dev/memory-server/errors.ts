@@ -21,6 +21,10 @@ export function throwError(status: ContentfulStatusCode, code: string): never {
 }
 
 /** Returns the row with this `id`, or answers 404 with `code`. */
-export function getRow<Row extends { id: string }>(rows: Row[], id: string, code = 'not_found'): Row {
+export function getRow<Row extends { id: string }>(
+  rows: Row[],
+  id: string,
+  code = 'not_found',
+): Row {
   return rows.find((row) => row.id === id) ?? throwError(404, code);
 }

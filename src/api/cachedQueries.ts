@@ -62,7 +62,11 @@ export async function readCachedQuery(queryHash: string): Promise<string | null>
   return value ? value.slice(value.indexOf(' ') + 1) : null;
 }
 
-export function writeCachedQuery(queryHash: string, text: string, isPublic: boolean): Promise<void> {
+export function writeCachedQuery(
+  queryHash: string,
+  text: string,
+  isPublic: boolean,
+): Promise<void> {
   return enqueue(async () => {
     const key = (isPublic ? PUBLIC_PREFIX : MEMBER_PREFIX) + queryHash;
     const value = `${Date.now()} ${text}`;

@@ -4,7 +4,13 @@ import { memoryServer } from '../../dev/memory-server/app';
 
 type Responder = (request: Request) => Response | Promise<Response>;
 
-export type SentRequest = { method: string; path: string; url: URL; headers: Headers; body: unknown };
+export type SentRequest = {
+  method: string;
+  path: string;
+  url: URL;
+  headers: Headers;
+  body: unknown;
+};
 
 const overrides = new Map<string, Responder>();
 let linkState: 'up' | 'down' | 'stalled' = 'up';
