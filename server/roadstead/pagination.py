@@ -5,7 +5,7 @@ from datetime import UTC, datetime, timedelta
 from typing import Annotated, Any, TypeVar
 
 from fastapi import Query
-from sqlalchemy import literal, tuple_
+from sqlalchemy import SQLColumnExpression, literal, tuple_
 from sqlalchemy.orm import Mapped
 from sqlalchemy.sql import Select
 
@@ -24,7 +24,7 @@ CursorQuery = Annotated[
 
 def limit_to_page(
     statement: SelectT,
-    time_column: Mapped[datetime],
+    time_column: SQLColumnExpression[datetime],
     id_column: Mapped[int],
     cursor: str | None,
     *,

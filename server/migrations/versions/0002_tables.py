@@ -12,6 +12,31 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "forum_categories",
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("description", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_forum_categories")),
+    )
+    op.create_table(
+        "groups",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("slug", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("region", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("description", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("landscape", sa.Text(), nullable=False),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.Column("member_count", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "landscape IN ('coast', 'islands', 'tropics')", name=op.f("ck_groups_landscape")
+        ),
+        sa.CheckConstraint("member_count >= 0", name=op.f("ck_groups_member_count")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_groups")),
+        sa.UniqueConstraint("slug", name=op.f("uq_groups_slug")),
+    )
+    op.create_table(
         "job_runs",
         sa.Column("job_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("day", sa.Date(), nullable=False),
@@ -69,6 +94,31 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_blocks_blocked_user_id"), "blocks", ["blocked_user_id"], unique=False)
     op.create_table(
+        "country_guides",
+        sa.Column("country_code", sqlmodel.sql.sqltypes.AutoString(length=2), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("sea", sa.Text(), nullable=False),
+        sa.Column("aliases", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("content", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("is_edited", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("updated_by", sa.BigInteger(), nullable=True),
+        sa.CheckConstraint(
+            "sea IN ('mediterranean', 'caribbean')", name=op.f("ck_country_guides_sea")
+        ),
+        sa.ForeignKeyConstraint(
+            ["updated_by"],
+            ["users.id"],
+            name=op.f("fk_country_guides_updated_by"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("country_code", name=op.f("pk_country_guides")),
+    )
+    op.create_index(
+        op.f("ix_country_guides_updated_by"), "country_guides", ["updated_by"], unique=False
+    )
+    op.create_table(
         "email_codes",
         sa.Column("user_id", sa.BigInteger(), nullable=False),
         sa.Column("purpose", sa.Text(), nullable=False),
@@ -96,6 +146,20 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", "key", name=op.f("pk_idempotency_records")),
     )
+    op.create_table(
+        "memberships",
+        sa.Column("group_id", sa.BigInteger(), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("joined_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_memberships_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_memberships_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("group_id", "user_id", name=op.f("pk_memberships")),
+    )
+    op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
     op.create_geospatial_table(
         "places",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -221,6 +285,51 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_session_tokens_user_id"), "session_tokens", ["user_id"], unique=False)
     op.create_table(
+        "threads",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("category", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=True),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("search_title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("reply_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("last_activity_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.CheckConstraint("status IN ('visible', 'hidden')", name=op.f("ck_threads_status")),
+        sa.CheckConstraint("char_length(text) BETWEEN 1 AND 5000", name=op.f("ck_threads_text")),
+        sa.CheckConstraint("char_length(title) BETWEEN 5 AND 120", name=op.f("ck_threads_title")),
+        sa.CheckConstraint("reply_count >= 0", name=op.f("ck_threads_reply_count")),
+        sa.ForeignKeyConstraint(
+            ["category"],
+            ["forum_categories.id"],
+            name=op.f("fk_threads_category"),
+            ondelete="RESTRICT",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_threads_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_threads")),
+    )
+    op.create_index(
+        op.f("ix_threads_category_status_last_activity_at_id"),
+        "threads",
+        ["category", "status", "last_activity_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_threads_last_activity_at_id"), "threads", ["last_activity_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_threads_search_title"),
+        "threads",
+        ["search_title"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_title": "gin_trgm_ops"},
+    )
+    op.create_index(op.f("ix_threads_user_id"), "threads", ["user_id"], unique=False)
+    op.create_table(
         "media",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("place_id", sa.BigInteger(), nullable=False),
@@ -291,6 +400,44 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_place_edits_user_id"), "place_edits", ["user_id"], unique=False)
     op.create_table(
+        "posts",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("group_id", sa.BigInteger(), nullable=True),
+        sa.Column("thread_id", sa.BigInteger(), nullable=True),
+        sa.Column("user_id", sa.BigInteger(), nullable=True),
+        sa.Column("text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.CheckConstraint("status IN ('visible', 'hidden')", name=op.f("ck_posts_status")),
+        sa.CheckConstraint(
+            "(group_id IS NULL) <> (thread_id IS NULL)", name=op.f("ck_posts_one_parent")
+        ),
+        sa.CheckConstraint("char_length(text) BETWEEN 1 AND 5000", name=op.f("ck_posts_text")),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_posts_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["threads.id"], name=op.f("fk_posts_thread_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_posts_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
+    )
+    op.create_index(
+        op.f("ix_posts_group_id_created_at_id"),
+        "posts",
+        ["group_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_posts_thread_id_created_at_id"),
+        "posts",
+        ["thread_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_posts_user_id"), "posts", ["user_id"], unique=False)
+    op.create_table(
         "reviews",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("place_id", sa.BigInteger(), nullable=False),
@@ -344,12 +491,26 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_reviews_user_id"), table_name="reviews")
     op.drop_index(op.f("ix_reviews_place_id_updated_at_id"), table_name="reviews")
     op.drop_table("reviews")
+    op.drop_index(op.f("ix_posts_user_id"), table_name="posts")
+    op.drop_index(op.f("ix_posts_thread_id_created_at_id"), table_name="posts")
+    op.drop_index(op.f("ix_posts_group_id_created_at_id"), table_name="posts")
+    op.drop_table("posts")
     op.drop_index(op.f("ix_place_edits_user_id"), table_name="place_edits")
     op.drop_index(op.f("ix_place_edits_reverted_edit_id"), table_name="place_edits")
     op.drop_table("place_edits")
     op.drop_index(op.f("ix_media_user_id"), table_name="media")
     op.drop_index(op.f("ix_media_place_id_kind_created_at_id"), table_name="media")
     op.drop_table("media")
+    op.drop_index(op.f("ix_threads_user_id"), table_name="threads")
+    op.drop_index(
+        op.f("ix_threads_search_title"),
+        table_name="threads",
+        postgresql_using="gin",
+        postgresql_ops={"search_title": "gin_trgm_ops"},
+    )
+    op.drop_index(op.f("ix_threads_last_activity_at_id"), table_name="threads")
+    op.drop_index(op.f("ix_threads_category_status_last_activity_at_id"), table_name="threads")
+    op.drop_table("threads")
     op.drop_index(op.f("ix_session_tokens_user_id"), table_name="session_tokens")
     op.drop_table("session_tokens")
     op.drop_index(
@@ -382,11 +543,17 @@ def downgrade() -> None:
         "idx_places_position", table_name="places", postgresql_using="gist", column_name="position"
     )
     op.drop_geospatial_table("places")
+    op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
+    op.drop_table("memberships")
     op.drop_table("idempotency_records")
     op.drop_table("email_codes")
+    op.drop_index(op.f("ix_country_guides_updated_by"), table_name="country_guides")
+    op.drop_table("country_guides")
     op.drop_index(op.f("ix_blocks_blocked_user_id"), table_name="blocks")
     op.drop_table("blocks")
     op.drop_table("users")
     op.drop_table("rate_limit_counters")
     op.drop_table("place_index_cells")
     op.drop_table("job_runs")
+    op.drop_table("groups")
+    op.drop_table("forum_categories")
