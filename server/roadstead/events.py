@@ -55,7 +55,7 @@ class EventBroker:
     async def open_stream(self, topic: str) -> EventSourceResponse:
         """Return a stream that sends `ready` once subscribed, then the events of `topic`."""
         try:
-            await asyncio.wait_for(self._is_listening.wait(), RECONNECT_DELAY_SECONDS)
+            await asyncio.wait_for(self._is_listening.wait(), CONNECT_TIMEOUT_SECONDS)
         except TimeoutError:
             raise UnavailableError("The event listener has no database connection") from None
         return EventSourceResponse(

@@ -12,6 +12,12 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "daily_salts",
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("salt", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.PrimaryKeyConstraint("day", name=op.f("pk_daily_salts")),
+    )
+    op.create_table(
         "forum_categories",
         sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -93,6 +99,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "blocked_user_id", name=op.f("pk_blocks")),
     )
     op.create_index(op.f("ix_blocks_blocked_user_id"), "blocks", ["blocked_user_id"], unique=False)
+    op.create_table(
+        "counted_views",
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("view_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["day"], ["daily_salts.day"], name=op.f("fk_counted_views_day"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("day", "view_hash", name=op.f("pk_counted_views")),
+    )
     op.create_table(
         "country_guides",
         sa.Column("country_code", sqlmodel.sql.sqltypes.AutoString(length=2), nullable=False),
@@ -330,6 +345,31 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_threads_user_id"), "threads", ["user_id"], unique=False)
     op.create_table(
+        "daily_views",
+        sa.Column("place_id", sa.BigInteger(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["places.id"], name=op.f("fk_daily_views_place_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("place_id", "day", name=op.f("pk_daily_views")),
+    )
+    op.create_index(op.f("ix_daily_views_day"), "daily_views", ["day"], unique=False)
+    op.create_table(
+        "favourites",
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("place_id", sa.BigInteger(), nullable=False),
+        sa.Column("added_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["places.id"], name=op.f("fk_favourites_place_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_favourites_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "place_id", name=op.f("pk_favourites")),
+    )
+    op.create_index(op.f("ix_favourites_place_id"), "favourites", ["place_id"], unique=False)
+    op.create_table(
         "media",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("place_id", sa.BigInteger(), nullable=False),
@@ -501,6 +541,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_media_user_id"), table_name="media")
     op.drop_index(op.f("ix_media_place_id_kind_created_at_id"), table_name="media")
     op.drop_table("media")
+    op.drop_index(op.f("ix_favourites_place_id"), table_name="favourites")
+    op.drop_table("favourites")
+    op.drop_index(op.f("ix_daily_views_day"), table_name="daily_views")
+    op.drop_table("daily_views")
     op.drop_index(op.f("ix_threads_user_id"), table_name="threads")
     op.drop_index(
         op.f("ix_threads_search_title"),
@@ -549,6 +593,7 @@ def downgrade() -> None:
     op.drop_table("email_codes")
     op.drop_index(op.f("ix_country_guides_updated_by"), table_name="country_guides")
     op.drop_table("country_guides")
+    op.drop_table("counted_views")
     op.drop_index(op.f("ix_blocks_blocked_user_id"), table_name="blocks")
     op.drop_table("blocks")
     op.drop_table("users")
@@ -557,3 +602,4 @@ def downgrade() -> None:
     op.drop_table("job_runs")
     op.drop_table("groups")
     op.drop_table("forum_categories")
+    op.drop_table("daily_salts")

@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from fastapi import APIRouter, BackgroundTasks, Request
+from fastapi import APIRouter, BackgroundTasks
 from sqlmodel import Session
 
 from roadstead.auth import service
@@ -20,6 +20,7 @@ from roadstead.auth.schemas import (
 from roadstead.config import SettingsDependency
 from roadstead.database import SessionDependency
 from roadstead.errors import InvalidInputError
+from roadstead.rate_limits.dependencies import ClientIp
 from roadstead.rate_limits.service import RateLimit, count_attempt, reset_attempts
 
 router = APIRouter(tags=["auth"])
@@ -30,10 +31,6 @@ SIGN_INS_PER_IP = RateLimit("sign_ins_per_ip", 300, timedelta(hours=1))
 MAILS_PER_IP = RateLimit("mails_per_ip", 60, timedelta(hours=1))
 PASSWORDS_PER_EMAIL = RateLimit("passwords_per_email", 10, timedelta(minutes=15))
 MAILS_PER_EMAIL = RateLimit("mails_per_email", 5, timedelta(hours=2))
-
-
-def get_client_ip(request: Request) -> str:
-    return request.client.host if request.client else "unknown"
 
 
 def enforce_rate_limit(session: Session, limit: RateLimit, subject: str) -> None:
@@ -57,20 +54,20 @@ def start_session(session: Session, user: User) -> AuthSession:
 @router.post("/auth/signup", status_code=201)
 def sign_up(
     body: SignUpRequest,
-    request: Request,
+    client_ip: ClientIp,
     session: SessionDependency,
     settings: SettingsDependency,
     tasks: BackgroundTasks,
 ) -> AuthSession:
-    enforce_rate_limit(session, SIGN_UPS_PER_IP, get_client_ip(request))
+    enforce_rate_limit(session, SIGN_UPS_PER_IP, client_ip)
     user = service.create_user(session, body.email, body.password, body.display_name)
     tasks.add_task(send_code, settings, user.email, "verify", create_code(session, user, "verify"))
     return start_session(session, user)
 
 
 @router.post("/auth/signin")
-def sign_in(body: SignInRequest, request: Request, session: SessionDependency) -> AuthSession:
-    enforce_rate_limit(session, SIGN_INS_PER_IP, get_client_ip(request))
+def sign_in(body: SignInRequest, client_ip: ClientIp, session: SessionDependency) -> AuthSession:
+    enforce_rate_limit(session, SIGN_INS_PER_IP, client_ip)
     enforce_rate_limit(session, PASSWORDS_PER_EMAIL, body.email)
     user = service.authenticate_user(session, body.email, body.password)
     reset_attempts(session, PASSWORDS_PER_EMAIL, body.email)
@@ -93,13 +90,13 @@ def verify_email(body: VerifyRequest, session: SessionDependency) -> Account:
 @router.post("/auth/verify/resend", status_code=204)
 def resend_verification_code(
     body: EmailRequest,
-    request: Request,
+    client_ip: ClientIp,
     session: SessionDependency,
     settings: SettingsDependency,
     tasks: BackgroundTasks,
 ) -> None:
     """Answers the same whether or not the address has an account."""
-    enforce_rate_limit(session, MAILS_PER_IP, get_client_ip(request))
+    enforce_rate_limit(session, MAILS_PER_IP, client_ip)
     enforce_rate_limit(session, MAILS_PER_EMAIL, body.email)
     user = service.find_user_by_email(session, body.email)
     if user is not None and not user.is_email_verified:
@@ -110,13 +107,13 @@ def resend_verification_code(
 @router.post("/auth/reset", status_code=204)
 def request_password_reset(
     body: EmailRequest,
-    request: Request,
+    client_ip: ClientIp,
     session: SessionDependency,
     settings: SettingsDependency,
     tasks: BackgroundTasks,
 ) -> None:
     """Answers the same whether or not the address has an account."""
-    enforce_rate_limit(session, MAILS_PER_IP, get_client_ip(request))
+    enforce_rate_limit(session, MAILS_PER_IP, client_ip)
     enforce_rate_limit(session, MAILS_PER_EMAIL, body.email)
     user = service.find_user_by_email(session, body.email)
     if user is not None:
