@@ -1,0 +1,1 @@
+"""Sample content for development and screenshots. Run `python -m sample_data` in dev/."""
