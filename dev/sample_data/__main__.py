@@ -1,7 +1,6 @@
 """Load the samples once, and only into a database that dev/stack/database.py created."""
 
 from sqlmodel import Session, select, text
-from stack.database import DEVELOPMENT_COMMENT
 
 import roadstead.models  # noqa: F401
 from roadstead.auth.models import User
@@ -9,6 +8,7 @@ from roadstead.config import Settings
 from roadstead.database import Database
 from sample_data import community, favourites, media, moderation, places, reviews, statistics
 from sample_data.members import MEMBER_EMAIL, MODERATOR_EMAIL, PASSWORD, create_members
+from stack.database import DEVELOPMENT_COMMENT
 
 FEATURES = [places, reviews, media, favourites, statistics, community, moderation]
 
