@@ -4,3 +4,4 @@ from roadstead.config import DATA_DIRECTORY
 
 COVERAGE_PATH = DATA_DIRECTORY / "coverage.geojson"
 SHORELINE_PATH = DATA_DIRECTORY / "shoreline.zip"
+SEED_PLACES_PATH = DATA_DIRECTORY / "seed_places.csv"

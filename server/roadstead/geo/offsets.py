@@ -19,3 +19,8 @@ def compute_offset_positions(
     return np.column_stack(
         [lon + lon_offset * np.sin(bearings), lat + lat_offset * np.cos(bearings)]
     )
+
+
+def compute_distance_m(lat: float, lon: float, other_lat: float, other_lon: float) -> float:
+    lon_difference = (lon - other_lon) * math.cos(math.radians(lat))
+    return math.hypot(lat - other_lat, lon_difference) * METRES_PER_DEGREE
