@@ -1,0 +1,84 @@
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DEPTH_UNITS } from '@/geo';
+import { NavigationNotice } from '@/notice/components/NavigationNotice';
+import { setDepthUnit, setThemePreference, THEME_PREFERENCES, useSettings } from '@/settings/store';
+import {
+  Card,
+  ListGroup,
+  ListRow,
+  Logo,
+  Section,
+  SegmentedControl,
+  spacing,
+  StackScreen,
+  Text,
+} from '@/ui';
+
+export function SettingsScreen() {
+  const { t } = useTranslation('settings');
+  const { depthUnit, theme } = useSettings();
+  return (
+    <StackScreen title={t('title')} fallbackHref="/profile">
+      <Section title={t('depth.title')}>
+        <Card>
+          <SegmentedControl
+            label={t('depth.title')}
+            options={DEPTH_UNITS.map((value) => ({ value, label: t(`depth.${value}`) }))}
+            value={depthUnit}
+            onChange={setDepthUnit}
+          />
+          <Text variant="caption" color="textSecondary">
+            {t('depth.hint')}
+          </Text>
+        </Card>
+      </Section>
+      <Section title={t('theme.title')}>
+        <Card>
+          <SegmentedControl
+            label={t('theme.title')}
+            options={THEME_PREFERENCES.map((value) => ({ value, label: t(`theme.${value}`) }))}
+            value={theme}
+            onChange={setThemePreference}
+          />
+          <Text variant="caption" color="textSecondary">
+            {t('theme.hint')}
+          </Text>
+        </Card>
+      </Section>
+      <Section title={t('about.title')}>
+        <ListGroup>
+          <ListRow
+            icon="map-legend"
+            title={t('about.credits')}
+            onPress={() => router.push('/credits')}
+          />
+          <ListRow
+            icon="file-document-outline"
+            title={t('about.terms')}
+            onPress={() => router.push('/terms')}
+          />
+          <ListRow
+            icon="shield-lock-outline"
+            title={t('about.privacy')}
+            onPress={() => router.push('/privacy')}
+          />
+        </ListGroup>
+      </Section>
+      <NavigationNotice />
+      <View style={styles.version}>
+        <Logo size={40} />
+        <Text variant="caption" color="textSecondary">
+          {t('about.version', { version: Constants.expoConfig?.version })}
+        </Text>
+      </View>
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  version: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.sm },
+});
