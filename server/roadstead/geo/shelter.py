@@ -26,6 +26,6 @@ def estimate_shelter(lat: float, lon: float) -> list[str] | None:
 
     rays = np.array([shapely.LineString([(lon, lat), ray_end]) for ray_end in ray_ends])
     shapely.prepare(land)
-    is_ray_blocked = shapely.intersects(land[:, np.newaxis], rays).any(axis=0)
-    is_sector_blocked = is_ray_blocked.reshape(len(COMPASS_POINTS), -1).all(axis=1)
-    return [point for index, point in enumerate(COMPASS_POINTS) if is_sector_blocked[index]]
+    is_ray_blocked = np.asarray(shapely.intersects(land[:, np.newaxis], rays).any(axis=0))
+    sectors = np.split(is_ray_blocked, len(COMPASS_POINTS))
+    return [point for point, sector in zip(COMPASS_POINTS, sectors, strict=True) if sector.all()]
