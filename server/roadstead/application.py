@@ -32,7 +32,6 @@ from roadstead.statistics.router import router as statistics_router
 from roadstead.tides.router import router as tides_router
 from roadstead.tiles.router import router as tiles_router
 from roadstead.weather.router import router as weather_router
-from roadstead.weather.store import ForecastStore
 
 # Upload routes set their own, larger limit.
 MAX_BODY_BYTES = 256 * 1024
@@ -97,7 +96,6 @@ def create_app(settings: Settings) -> FastAPI:
     app.state.settings = settings
     app.state.database = Database(settings)
     app.state.event_broker = EventBroker(settings.database_url)
-    app.state.forecast_store = ForecastStore(settings.forecast_directory)
     app.add_middleware(GZipMiddleware, compresslevel=5)
     register_error_handlers(app)
     register_replay_handler(app)

@@ -18,7 +18,8 @@ INITIAL_LOAD_POLL_SECONDS = 0.05
 
 @asynccontextmanager
 async def run_forecast_store(app: FastAPI) -> AsyncIterator[None]:
-    store: ForecastStore = app.state.forecast_store
+    store = ForecastStore(app.state.settings.forecast_directory)
+    app.state.forecast_store = store
     thread = threading.Thread(target=store.watch_directory, name="forecast-store", daemon=True)
     thread.start()
     try:

@@ -1,10 +1,10 @@
+import threading
 from datetime import UTC, datetime
 
 import pytest
 from fastapi.testclient import TestClient
 
 from roadstead.application import create_app
-from roadstead.weather.store import ForecastStore
 from tests.weather.grib_files import ISSUED_AT, encode_wind
 
 START_TIME = {"startTime": ISSUED_AT.isoformat()}
@@ -81,7 +81,7 @@ def test_invalid_query_is_rejected(client, query):
 
 
 def test_request_during_the_initial_load_gets_503(client, monkeypatch):
-    monkeypatch.setattr(client.app.state, "forecast_store", ForecastStore(None))
+    monkeypatch.setattr(client.app.state.forecast_store, "initial_load", threading.Event())
     monkeypatch.setattr("roadstead.weather.dependencies.INITIAL_LOAD_TIMEOUT_SECONDS", 0)
 
     response = client.get("/forecasts?placeIds=1")
