@@ -1,8 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'org.roadstead.app';
-const LIGHT_BACKGROUND = '#F6F3EC';
-const DARK_BACKGROUND = '#0B1B26';
+const LIGHT_BACKGROUND = '#F2F5F7';
+const DARK_BACKGROUND = '#0A141B';
+const ICON_BACKGROUND = '#0B6E7A';
 
 /** Returns API_URL, the server address of a release. Development builds leave it unset. */
 function readApiUrl(): string | undefined {
@@ -30,7 +31,8 @@ const config: ExpoConfig = {
     package: APPLICATION_ID,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
-      backgroundColor: DARK_BACKGROUND,
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: ICON_BACKGROUND,
     },
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },

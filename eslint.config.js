@@ -4,6 +4,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 /** Directories of src/, top first. A directory may import from its own row and the rows below. */
 const LAYERS = [
   ['app'],
+  ['shell'],
   ['map', 'place-detail', 'profile', 'moderation', 'saved-areas'],
   ['nearby'],
   [
@@ -24,7 +25,7 @@ const LAYERS = [
   ['chart'],
   ['api'],
   ['map-page'],
-  ['ui', 'settings', 'geo', 'i18n', 'storage', 'platform'],
+  ['ui', 'settings', 'notice', 'credits', 'geo', 'i18n', 'storage', 'platform'],
 ];
 
 const RELATIVE_IMPORT = {

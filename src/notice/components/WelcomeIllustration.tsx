@@ -48,7 +48,7 @@ function Pin({ x, y, radius, color, iconPath }: PinProps) {
 
 /** A fictional coast in the chart's colours, with a boat entering a bay. Fills its parent. */
 export function WelcomeIllustration() {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   return (
     <Svg
       width="100%"
@@ -57,14 +57,14 @@ export function WelcomeIllustration() {
       preserveAspectRatio="xMidYMid slice"
       style={StyleSheet.absoluteFill}
     >
-      <Path d="M0 0H390V340H0Z" fill={colors.chartDeepWater} />
+      <Path d="M0 0H390V340H0Z" fill={colors.chartWater} />
       {DEPTH_BAND_WIDTHS.map((width) => (
         <Path
           key={width}
           d={COAST}
           fill="none"
-          stroke={colors.chartSeaLabel}
-          strokeOpacity={0.07}
+          stroke={colors.onMarker}
+          strokeOpacity={scheme === 'dark' ? 0.04 : 0.2}
           strokeWidth={width}
           strokeLinejoin="round"
         />

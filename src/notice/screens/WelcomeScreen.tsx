@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NavigationNotice } from '@/notice/components/NavigationNotice';
@@ -17,6 +17,8 @@ import {
 } from '@/ui';
 
 const LOGO_SIZE = 64;
+/** Below this window height the benefits are omitted, to keep the notice and its button in view. */
+const MIN_HEIGHT_FOR_BENEFITS = 780;
 
 const BENEFITS = [
   { key: 'shelter', icon: 'weather-night' },
@@ -29,6 +31,7 @@ export function WelcomeScreen() {
   const { t } = useTranslation('notice');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <ScrollView bounces={false} style={styles.screen} contentContainerStyle={styles.scrollContent}>
       <View aria-hidden style={styles.illustration}>
@@ -45,16 +48,18 @@ export function WelcomeScreen() {
             </Text>
             <Text color="textSecondary">{t('tagline')}</Text>
           </View>
-          <View style={styles.benefits}>
-            {BENEFITS.map(({ key, icon }) => (
-              <View key={key} style={styles.benefit}>
-                <IconDisc icon={icon} size={32} />
-                <Text variant="detail" weight="medium" style={layoutStyles.fill}>
-                  {t(`benefits.${key}`)}
-                </Text>
-              </View>
-            ))}
-          </View>
+          {height / fontScale >= MIN_HEIGHT_FOR_BENEFITS && (
+            <View style={styles.benefits}>
+              {BENEFITS.map(({ key, icon }) => (
+                <View key={key} style={styles.benefit}>
+                  <IconDisc icon={icon} size={32} />
+                  <Text variant="detail" weight="medium" style={layoutStyles.fill}>
+                    {t(`benefits.${key}`)}
+                  </Text>
+                </View>
+              ))}
+            </View>
+          )}
           <NavigationNotice />
           <Button label={t('accept')} onPress={acceptNotice} />
         </View>
@@ -63,14 +68,15 @@ export function WelcomeScreen() {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
   scrollContent: { flexGrow: 1 },
-  illustration: { flexGrow: 1, minHeight: 180, overflow: 'hidden' },
+  illustration: { flexGrow: 1, minHeight: 160, overflow: 'hidden' },
   panel: {
     marginTop: -radii.sheet,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
+    boxShadow: shadows.floating,
     backgroundColor: colors.surface,
   },
   content: { gap: spacing.lg, paddingHorizontal: 20 },

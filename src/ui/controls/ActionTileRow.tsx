@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Touchable } from '@/ui/controls/Touchable';
 import { Icon } from '@/ui/display/Icon';
@@ -7,13 +7,18 @@ import { createThemedStyles } from '@/ui/theme/ThemeProvider';
 import { radii, spacing } from '@/ui/theme/tokens';
 import type { Action } from '@/ui/types';
 
+/** Width that a one-word label needs at a font scale of 1, including the gap. */
+const MIN_TILE_WIDTH = 64;
+
 export interface TileAction extends Required<Action> {
   accessibilityLabel?: string;
 }
 
-/** Tiles share the row, and wrap when large text or a narrow screen leaves too little width. */
+/** Equal tiles in one row, or in rows of three when the screen is narrow or the text is large. */
 export function ActionTileRow({ actions }: { actions: readonly TileAction[] }) {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isSingleRow = actions.length * MIN_TILE_WIDTH * fontScale <= width - 2 * spacing.lg;
   return (
     <View style={styles.row}>
       {actions.map(({ icon, label, accessibilityLabel, onPress }) => (
@@ -21,10 +26,10 @@ export function ActionTileRow({ actions }: { actions: readonly TileAction[] }) {
           key={label}
           aria-label={accessibilityLabel ?? label}
           onPress={() => onPress()}
-          style={styles.tile}
+          style={[styles.tile, { flexBasis: isSingleRow ? 0 : '30%' }]}
         >
           <Icon name={icon} size={22} color="accent" />
-          <Text variant="caption" weight="semibold" color="accent">
+          <Text variant="caption" weight="semibold" color="accent" align="center">
             {label}
           </Text>
         </Touchable>
@@ -37,12 +42,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tile: {
     flexGrow: 1,
-    minWidth: 50,
     minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
     borderRadius: radii.card,
     backgroundColor: colors.accentTint,

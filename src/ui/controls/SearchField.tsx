@@ -31,7 +31,9 @@ export function SearchField({ isFloating, style, ...inputProps }: SearchFieldPro
         enterKeyHint="search"
         {...inputProps}
       />
-      {inputProps.value !== '' && (
+      {inputProps.value === '' ? (
+        <View style={styles.endPadding} />
+      ) : (
         <IconButton
           icon="close-circle"
           size={20}
@@ -55,6 +57,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderRadius: radii.round,
     backgroundColor: colors.surface,
   },
+  endPadding: { width: spacing.xs },
   floating: { boxShadow: shadows.floating },
   bordered: { borderWidth: 1, borderColor: colors.border },
 }));

@@ -44,7 +44,8 @@ export function PickerField<Values extends FieldValues, Output>({
 
   const picker = (
     <Picker<string>
-      aria-label={labelProps.label}
+      // Picker does not forward aria-label to its native view.
+      accessibilityLabel={labelProps.label}
       prompt={labelProps.label}
       selectedValue={field.value ?? NO_SELECTION}
       onValueChange={(value) => field.onChange(value === NO_SELECTION ? null : value)}

@@ -14,7 +14,7 @@ const FADE_DURATION_MS = 180;
 const SHORT_TIMEOUT_MS = 3500;
 const LONG_TIMEOUT_MS = 6500;
 /** Clears the tab bar and a BottomBar. */
-const BOTTOM_OFFSET = 88;
+const BOTTOM_OFFSET = 96;
 
 const toneIcons = { success: 'check-circle', error: 'alert-circle' } as const;
 

@@ -33,7 +33,7 @@ const lightColors = {
   cautionTint: '#FDF0DC',
   danger: '#C62828',
   dangerTint: '#FCE9E8',
-  star: '#D98A00',
+  star: '#D17600',
   inverseSurface: '#0F2230',
   onInverseSurface: '#FFFFFF',
   scrim: 'rgba(6, 16, 23, 0.45)',
