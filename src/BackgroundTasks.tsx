@@ -1,4 +1,14 @@
+import '@/writeDefinitions';
+
+import { useEffect } from 'react';
+
+import { setUnauthorizedHandler } from '@/api/session';
+import { openSignIn } from '@/auth/guard';
+import { startWriteQueue } from '@/sync/sender';
+
 /** Runs the tasks that last as long as the app, whichever screen is open. */
 export function BackgroundTasks(): null {
+  useEffect(() => setUnauthorizedHandler(openSignIn), []);
+  useEffect(startWriteQueue, []);
   return null;
 }
