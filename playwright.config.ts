@@ -23,7 +23,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Europe/Madrid',
-    permissions: ['clipboard-read', 'clipboard-write'],
+    // A page loaded while offline has no address, so it needs permission to reach the local server.
+    permissions: ['clipboard-read', 'clipboard-write', 'local-network-access'],
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium() },

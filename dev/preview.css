@@ -25,7 +25,9 @@ textarea {
   color: light-dark(#111, #fff);
   color-scheme: light dark;
   font:
-    15px/1.35 system-ui,
+    15px/1.35 -apple-system,
+    Roboto,
+    Arial,
     sans-serif;
 }
 

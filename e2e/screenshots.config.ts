@@ -18,5 +18,10 @@ export default defineConfig(baseConfig, {
   testMatch: '*.ts',
   timeout: 240_000,
   metadata: { hasSampleData: true, deviceName },
-  use: { viewport: VIEWPORTS[deviceName], deviceScaleFactor: 2 },
+  use: {
+    viewport: VIEWPORTS[deviceName],
+    deviceScaleFactor: 2,
+    // Emulation does not reach the map's sandboxed iframe, which would be drawn at scale 1.
+    launchOptions: { ...baseConfig.use?.launchOptions, args: ['--force-device-scale-factor=2'] },
+  },
 });

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { mkdirSync } from 'node:fs';
 import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
@@ -26,6 +27,7 @@ export async function buildPreview({ isMinified = false } = {}): Promise<void> {
 
 /** Serves the exported preview on a free port. */
 export async function servePreview(): Promise<{ url: string; stop(): void }> {
+  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   const app = new Hono()
     .get(BLANK_PAGE_PATH, (context) => context.html('<!doctype html>'))
     .use(serveStatic({ root: OUTPUT_DIRECTORY }))

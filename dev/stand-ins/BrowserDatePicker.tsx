@@ -17,7 +17,7 @@ export function BrowserDatePicker(props: DatePickerProps): ReactElement {
         padding: 12,
         border: '1px solid GrayText',
         borderRadius: 12,
-        font: '16px system-ui, sans-serif',
+        font: '16px -apple-system, Roboto, Arial, sans-serif',
         colorScheme: props.colorScheme,
       }}
     />

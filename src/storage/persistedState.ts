@@ -11,7 +11,12 @@ const UNREADABLE_PREFIX = 'unreadable:';
 
 type Options<State> = StoredFormat<State> & { key: string; initialState: State };
 
-type Persister = { hydrate(text: string | null): void; save(): Promise<void> };
+type Persister = {
+  /** Makes the next `hydrate` or `save` start from what storage holds. */
+  invalidate(): void;
+  hydrate(text: string | null): void;
+  save(): Promise<void>;
+};
 
 const persisters = new Map<string, Persister>();
 
@@ -34,17 +39,19 @@ function createPersister<State extends object>(
 ): Persister {
   let isHydrated = false;
   let isDirty = false;
+  let baseState = options.initialState;
   let unreadableText: string | undefined;
   const enqueue = createSerialQueue();
 
   function hydrate(text: string | null): void {
+    // A save during the load has already hydrated the state, and `text` is out of date.
+    if (isHydrated) return;
     const storedState = text === null ? undefined : parseValue(options, text);
     unreadableText = text !== null && storedState === undefined ? text : undefined;
-    const baseState = storedState ?? deepClone(options.initialState);
     const hasEarlyWrites = isDirty;
     const nextState = hasEarlyWrites
-      ? (mergeEarlyWrites(options.initialState, storedState, deepClone(state)) as State)
-      : baseState;
+      ? (mergeEarlyWrites(baseState, storedState, deepClone(state)) as State)
+      : (storedState ?? deepClone(options.initialState));
 
     for (const key of Object.keys(state)) {
       if (!(key in nextState)) Reflect.deleteProperty(state, key);
@@ -56,10 +63,7 @@ function createPersister<State extends object>(
 
   async function writeChanges(): Promise<void> {
     if (!isDirty) return;
-    if (!isHydrated) {
-      const text = await AsyncStorage.getItem(storageKey);
-      if (!isHydrated) hydrate(text);
-    }
+    if (!isHydrated) hydrate(await AsyncStorage.getItem(storageKey));
     if (unreadableText !== undefined) {
       const backupKey = `${UNREADABLE_PREFIX}${options.key}:${Date.now()}`;
       await AsyncStorage.setItem(backupKey, unreadableText);
@@ -87,7 +91,12 @@ function createPersister<State extends object>(
     notifyInSync,
   );
 
-  return { hydrate, save };
+  function invalidate(): void {
+    if (isHydrated) baseState = deepClone(state);
+    isHydrated = false;
+  }
+
+  return { invalidate, hydrate, save };
 }
 
 /** Creates a valtio proxy that is saved to AsyncStorage on every change. It must hold only JSON. */
@@ -108,6 +117,7 @@ export async function flushPersistedStates(): Promise<void> {
 /** Hydrates every state from storage. States created afterwards hydrate as they are created. */
 export async function loadPersistedStates(): Promise<void> {
   await Promise.allSettled([flushPersistedStates()]);
+  persisters.forEach((persister) => persister.invalidate());
   const storedKeys = (await AsyncStorage.getAllKeys()).filter((key) =>
     key.startsWith(STATE_PREFIX),
   );

@@ -19,3 +19,6 @@ jest.mock('expo-crypto', () => {
       createHash(algorithm).update(text).digest('hex'),
   };
 });
+
+// Expo's polyfill schedules its reads with queueMicrotask, which fake timers stop.
+globalThis.ReadableStream = jest.requireActual('node:stream/web').ReadableStream;

@@ -1,0 +1,100 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { createRef } from 'react';
+import { Image, Text } from 'react-native';
+
+import { NativeDatePicker } from '@/platform/native/NativeDatePicker';
+import { NativePhotoViewer } from '@/platform/native/NativePhotoViewer';
+import { NativeWebViewHost } from '@/platform/native/NativeWebViewHost';
+import type { WebViewHandle } from '@/platform/types';
+
+const mockPostMessage = jest.fn();
+
+jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
+jest.mock('react-native-webview', () => {
+  const { createElement, useImperativeHandle } = jest.requireActual('react');
+  return {
+    WebView({ ref, ...props }: { ref: unknown }) {
+      useImperativeHandle(ref, () => ({ postMessage: mockPostMessage }));
+      return createElement('WebView', props);
+    },
+  };
+});
+
+describe('WebView host', () => {
+  function renderHost() {
+    const ref = createRef<WebViewHandle>();
+    const onMessage = jest.fn();
+    render(
+      <NativeWebViewHost ref={ref} html="<p>" onMessage={onMessage} accessibilityLabel="Map" />,
+    );
+    return { ref, onMessage, webView: screen.getByLabelText('Map') };
+  }
+
+  test('passes messages in both directions', () => {
+    const { ref, onMessage, webView } = renderHost();
+
+    ref.current!.postMessage('to page');
+    fireEvent(webView, 'message', { nativeEvent: { data: 'from page' } });
+
+    expect(mockPostMessage).toHaveBeenCalledWith('to page');
+    expect(onMessage).toHaveBeenCalledWith('from page');
+  });
+
+  test.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])(
+    'remounts after %s',
+    (name) => {
+      const { webView } = renderHost();
+
+      act(() => webView.props[name]());
+
+      expect(screen.getByLabelText('Map') === webView).toBe(false);
+    },
+  );
+
+  test.each([
+    ['about:blank', true],
+    ['https://example.com/', false],
+    ['tel:112', false],
+  ])('a navigation to %s is allowed: %s', (url, isAllowed) => {
+    expect(renderHost().webView.props.onShouldStartLoadWithRequest({ url })).toBe(isAllowed);
+  });
+});
+
+describe('date picker', () => {
+  function renderPicker() {
+    const onSelect = jest.fn();
+    const props = { value: '2027-02-01', onSelect, onDismiss: jest.fn() };
+    render(<NativeDatePicker {...props} accessibilityLabel="Visit date" />);
+    return { onSelect, pickerProps: jest.mocked(DateTimePicker).mock.lastCall![0] };
+  }
+
+  test("opens on the date's local midnight", () => {
+    expect(renderPicker().pickerProps.value).toEqual(new Date(2027, 1, 1));
+  });
+
+  test('returns the local calendar date of a late evening', () => {
+    const { onSelect, pickerProps } = renderPicker();
+
+    pickerProps.onValueChange!({} as never, new Date(2027, 0, 31, 23, 30));
+
+    expect(onSelect).toHaveBeenCalledWith('2027-01-31');
+  });
+});
+
+test('the photo viewer shows the header and footer of the opened photo', () => {
+  jest.spyOn(Image, 'getSizeWithHeaders').mockImplementation(() => new Promise(() => {}));
+  render(
+    <NativePhotoViewer
+      photos={[{ uri: 'file:///a.jpg' }, { uri: 'file:///b.jpg' }]}
+      initialIndex={1}
+      isVisible
+      onClose={jest.fn()}
+      renderHeader={(index) => <Text>Header {index}</Text>}
+      renderFooter={(index) => <Text>Footer {index}</Text>}
+    />,
+  );
+
+  expect(screen.getByText('Header 1')).toBeOnTheScreen();
+  expect(screen.getByText('Footer 1')).toBeOnTheScreen();
+});
