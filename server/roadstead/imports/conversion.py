@@ -10,7 +10,7 @@ from pydantic import ValidationError
 from roadstead.errors import InvalidInputError
 from roadstead.geo.countries import locate_country
 from roadstead.geo.coverage import is_covered
-from roadstead.imports.column_names import find_attribute, find_place_type, normalize_name
+from roadstead.imports.column_names import find_attribute, find_place_type
 from roadstead.imports.coordinates import (
     LATITUDE,
     LONGITUDE,
@@ -27,8 +27,8 @@ from roadstead.places.vocabulary import AMENITIES, PLACE_TYPES, SERVICES, PlaceT
 FieldValues = dict[str, Any]
 
 DEPTH_ATTRIBUTES = ("depth", "depth_ft", "depth_min", "depth_min_ft", "depth_max", "depth_max_ft")
-YES_VALUES = frozenset({"yes", "y", "true", "1", "x", "v", "oui", "si", "ja", "vrai", "wahr"})
-NO_VALUES = frozenset({"no", "n", "false", "0", "non", "nein", "faux", "falsch", "unknown"})
+YES_VALUES = frozenset({"yes", "y", "true", "1", "x", "✓", "✔", "oui", "si", "sí", "ja"})
+NO_VALUES = frozenset({"no", "n", "false", "0", "✗", "✘", "non", "nein", "unknown"})
 
 
 @dataclass(frozen=True)
@@ -146,7 +146,7 @@ def _parse_facilities(stated: Attributes, field_name: str) -> FieldValues:
     items = _split_list(stated.get(field_name, ""), ",;|/\n")
     facilities = [find_attribute(item) or item for item in items]
     for facility in sorted(stated.keys() - {field_name}):
-        answer = normalize_name(stated[facility])
+        answer = stated[facility].lower()
         if answer in YES_VALUES:
             facilities.append(facility)
         elif answer not in NO_VALUES:

@@ -54,23 +54,23 @@ def convert_osm_tags(label: str, tags: Mapping[str, str], base: Attributes) -> S
 
 
 def _split_values(tags: Mapping[str, str], key: str) -> set[str]:
-    return {value.strip() for value in tags.get(key, "").split(";")}
+    return {value.strip().lower() for value in tags.get(key, "").split(";")}
 
 
 def _get_place_type(tags: Mapping[str, str]) -> str:
-    is_harbour = tags.get("seamark:type") == "harbour"
+    is_harbour = "harbour" in _split_values(tags, "seamark:type")
     has_marina_category = bool(_split_values(tags, "seamark:harbour:category") & MARINA_CATEGORIES)
-    if tags.get("leisure") == "marina" or (is_harbour and has_marina_category):
+    if "marina" in _split_values(tags, "leisure") or (is_harbour and has_marina_category):
         return "marina"
-    if tags.get("seamark:type") == "anchorage":
+    if "anchorage" in _split_values(tags, "seamark:type"):
         return "anchorage"
-    return "port" if is_harbour or tags.get("harbour") == "yes" else ""
+    return "port" if is_harbour or "yes" in _split_values(tags, "harbour") else ""
 
 
 def _get_services(tags: Mapping[str, str]) -> list[str]:
     services = [
         service
         for service, keys in TAGS_BY_SERVICE.items()
-        if any(tags.get(key, "") not in ABSENT_VALUES for key in keys)
+        if any(_split_values(tags, key) - ABSENT_VALUES for key in keys)
     ]
     return [*services, "wifi"] if "wlan" in _split_values(tags, "internet_access") else services

@@ -93,7 +93,9 @@ class PlaceImporter:
 
     def _update_place(self, place: Place, fields: PlaceFields) -> Action:
         stated_values = fields.model_dump(exclude_unset=True)
-        if place.status == "active" and not normalize_changes(place, stated_values):
+        license_name = self._options.license or place.license
+        has_changes = license_name != place.license or normalize_changes(place, stated_values)
+        if place.status == "active" and not has_changes:
             return "unchanged"
 
         # Only rows that differ are locked, so that a long import does not block members.
@@ -110,5 +112,6 @@ class PlaceImporter:
             )
         if (place.type, place.lat, place.lon) != (fields.type, fields.lat, fields.lon):
             reject_nearby_place(self._session, fields, DUPLICATE_DISTANCE_M, place.id)
+        place.license = license_name
         apply_edit(self._session, place, stated_values, source=self._options.source)
         return "updated"

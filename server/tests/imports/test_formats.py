@@ -62,6 +62,7 @@ def test_osm_tags_give_contact_details_services_and_attribution(import_file, lis
         ({"seamark:type": "harbour", "seamark:harbour:category": "marina_no_facilities"}, "marina"),
         ({"seamark:type": "harbour", "seamark:harbour:category": "fishing"}, "port"),
         ({"harbour": "yes"}, "port"),
+        ({"seamark:type": " Anchorage"}, "anchorage"),
         ({"leisure": "park"}, None),
     ],
 )

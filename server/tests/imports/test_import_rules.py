@@ -18,6 +18,14 @@ def test_options_set_source_licence_and_default_type(import_text, list_places):
     ]
 
 
+def test_second_import_adds_an_omitted_licence(import_text, list_places):
+    import_text(ORIGINAL)
+
+    import_text(ORIGINAL, "--license", "CC0")
+
+    assert [place.license for place in list_places()] == ["CC0"]
+
+
 def test_imported_anchorage_gets_a_shelter_estimate(import_text, list_places):
     import_text(ORIGINAL)
 

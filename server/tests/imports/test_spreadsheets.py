@@ -42,7 +42,7 @@ def test_spreadsheet_variant_gives_the_same_place(import_text, list_places, text
 def test_optional_columns_are_parsed(import_text, list_places):
     import_text(
         f"{HEADER},Depth (ft),Seabed,Shelter,Services,Pump out,Laundry,VHF,Phone\n"
-        f"{ROW},10-20,Sand,n ne,Wi-Fi; Water,x,no,Ch. 09,N/A"
+        f"{ROW},10-20,Sand,n ne,Wi-Fi; Water,✓,✗,Ch. 09,N/A"
     )
 
     [place] = list_places()
