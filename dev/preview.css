@@ -14,6 +14,11 @@ textarea {
   outline: none;
 }
 
+/* A multiline field grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 .confirm-dialog {
   box-sizing: border-box;
   width: 300px;
@@ -23,7 +28,7 @@ textarea {
   outline: none;
   background: light-dark(#f7f7f9, #26282c);
   color: light-dark(#111, #fff);
-  color-scheme: light dark;
+  color-scheme: var(--color-scheme, light dark);
   font:
     15px/1.35 -apple-system,
     Roboto,

@@ -1,5 +1,4 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { hideAsync } from 'expo-splash-screen';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -14,7 +13,7 @@ import { loadPersistedStates } from '@/storage/persistedState';
 
 type Props = { adapters: Adapters; children: ReactNode };
 
-/** Renders nothing, which leaves the splash screen up, until device storage has hydrated. */
+/** Renders nothing until device storage has hydrated. The root layout then hides the splash screen. */
 export function AppProviders({ adapters, children }: Props): ReactElement | null {
   const [isHydrated, setIsHydrated] = useState(false);
 
@@ -26,10 +25,6 @@ export function AppProviders({ adapters, children }: Props): ReactElement | null
       .finally(() => setIsHydrated(true));
     return startConnectivityMonitor();
   }, [adapters]);
-
-  useEffect(() => {
-    if (isHydrated) void hideAsync();
-  }, [isHydrated]);
 
   if (!isHydrated) return null;
   return (

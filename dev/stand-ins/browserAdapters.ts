@@ -67,6 +67,10 @@ export const browserAdapters: Adapters = {
     console.info(`Dialer opened with ${phoneNumber}`);
   },
 
+  setColorScheme(scheme) {
+    document.body.style.setProperty('--color-scheme', scheme === 'system' ? null : scheme);
+  },
+
   async openSettings() {
     deviceLog.settingsOpenCount += 1;
     console.info('Settings opened. Add ?location=granted to the URL to allow location.');

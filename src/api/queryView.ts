@@ -1,6 +1,7 @@
 import type { FetchStatus } from '@tanstack/react-query';
 
 import { NetworkError } from '@/api/errors';
+import type { ContentStatus } from '@/ui';
 
 export type QueryView<Data> =
   | { status: 'loading' }
@@ -21,4 +22,11 @@ export function getQueryView<Data>(query: QueryResult<Data>): QueryView<Data> {
   if (data !== undefined) return { status: 'data', data, fetchedAt: dataUpdatedAt };
   if (fetchStatus === 'paused' || error instanceof NetworkError) return { status: 'offline' };
   return error ? { status: 'error', error } : { status: 'loading' };
+}
+
+/** Returns the `status` of a `ContentState` that shows `query`. */
+export function getContentStatus(query: QueryResult<unknown>, isEmpty = false): ContentStatus {
+  const { status } = getQueryView(query);
+  if (status !== 'data') return status;
+  return isEmpty ? 'empty' : 'content';
 }

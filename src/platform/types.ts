@@ -118,6 +118,8 @@ export type LocationProvider = {
 
 export type SharedFile = { fileName: string; mimeType: string; content: string };
 
+export type ColorSchemePreference = 'light' | 'dark' | 'system';
+
 export type Confirmation = {
   title: string;
   message?: string;
@@ -144,6 +146,8 @@ export type Adapters = {
   openSettings(): Promise<void>;
   shareText(text: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
+  /** Sets the theme of the system's own dialogs, pickers and keyboard. */
+  setColorScheme(scheme: ColorSchemePreference): void;
   /** Resolves to true when the user confirms. */
   confirm(confirmation: Confirmation): Promise<boolean>;
 };

@@ -134,6 +134,7 @@ export function createFakeAdapters() {
     openSettings: jest.fn(async () => {}),
     shareText: jest.fn(async () => {}),
     shareFile: jest.fn(async () => {}),
+    setColorScheme: jest.fn(),
     confirm: jest.fn(async () => true),
   };
   return { ...jest.mocked(adapters), webView, setBoat };

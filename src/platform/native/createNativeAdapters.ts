@@ -5,7 +5,14 @@ import { NativeDatePicker } from '@/platform/native/NativeDatePicker';
 import { NativePhotoViewer } from '@/platform/native/NativePhotoViewer';
 import { NativeWebViewHost } from '@/platform/native/NativeWebViewHost';
 import { photoPicker } from '@/platform/native/photoPicker';
-import { confirm, openDialer, openSettings, shareFile, shareText } from '@/platform/native/system';
+import {
+  confirm,
+  openDialer,
+  openSettings,
+  setColorScheme,
+  shareFile,
+  shareText,
+} from '@/platform/native/system';
 import { tokenStore } from '@/platform/native/tokenStore';
 import type { Adapters } from '@/platform/types';
 
@@ -24,6 +31,7 @@ export function createNativeAdapters(): Adapters {
     openSettings,
     shareText,
     shareFile,
+    setColorScheme,
     confirm,
   };
 }

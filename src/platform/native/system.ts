@@ -1,8 +1,8 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Alert, Linking, Share } from 'react-native';
+import { Alert, Appearance, Linking, Share } from 'react-native';
 
-import type { Confirmation, SharedFile } from '@/platform/types';
+import type { ColorSchemePreference, Confirmation, SharedFile } from '@/platform/types';
 
 export async function openDialer(phoneNumber: string): Promise<void> {
   // canOpenURL('tel:') is false without manifest entries, so the rejection is the only check.
@@ -22,6 +22,10 @@ export async function shareFile({ fileName, mimeType, content }: SharedFile): Pr
   file.create({ overwrite: true });
   file.write(content);
   await shareAsync(file.uri, { mimeType });
+}
+
+export function setColorScheme(scheme: ColorSchemePreference): void {
+  Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme);
 }
 
 export function confirm(confirmation: Confirmation): Promise<boolean> {
