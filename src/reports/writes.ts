@@ -1,1 +1,28 @@
-export {};
+import { z } from 'zod';
+
+import { backgroundApi, unwrap, withIdempotencyKey } from '@/api/client';
+import { invalidateMemberQueries } from '@/reports/invalidation';
+import { i18n } from '@/i18n';
+import { defineWrite } from '@/sync/definitions';
+
+const targetTypeSchema = z.enum(['place', 'review', 'media', 'post', 'thread']);
+
+export type ReportTarget = { targetType: z.infer<typeof targetTypeSchema>; targetId: string };
+
+export const reportWrite = defineWrite({
+  kind: 'report',
+  payloadSchema: z.object({
+    targetType: targetTypeSchema,
+    targetId: z.string(),
+    reason: z.string(),
+  }),
+  send: (body, { idempotencyKey }) =>
+    unwrap(backgroundApi.POST('/reports', { body, headers: withIdempotencyKey(idempotencyKey) })),
+  // This report may be the one that hides the item.
+  onSent: invalidateMemberQueries,
+  describe: ({ reason }) => ({
+    icon: 'flag-outline',
+    title: i18n.t('reports:report.pendingTitle'),
+    text: reason,
+  }),
+});

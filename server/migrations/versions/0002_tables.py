@@ -289,6 +289,39 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'active'"),
     )
     op.create_table(
+        "reports",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("target_type", sa.Text(), nullable=False),
+        sa.Column("target_id", sa.BigInteger(), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=True),
+        sa.Column("reason", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.CheckConstraint("state IN ('open', 'resolved')", name=op.f("ck_reports_state")),
+        sa.CheckConstraint(
+            "target_type IN ('place', 'review', 'media', 'post', 'thread')",
+            name=op.f("ck_reports_target_type"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_reports_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(
+        op.f("ix_reports_target_type_target_id"),
+        "reports",
+        ["target_type", "target_id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_reports_user_id"), "reports", ["user_id"], unique=False)
+    op.create_index(
+        "uq_reports_open_per_member",
+        "reports",
+        ["target_type", "target_id", "user_id"],
+        unique=True,
+        postgresql_where=sa.text("state = 'open'"),
+    )
+    op.create_table(
         "session_tokens",
         sa.Column("token_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("user_id", sa.BigInteger(), nullable=False),
@@ -557,6 +590,14 @@ def downgrade() -> None:
     op.drop_table("threads")
     op.drop_index(op.f("ix_session_tokens_user_id"), table_name="session_tokens")
     op.drop_table("session_tokens")
+    op.drop_index(
+        "uq_reports_open_per_member",
+        table_name="reports",
+        postgresql_where=sa.text("state = 'open'"),
+    )
+    op.drop_index(op.f("ix_reports_user_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_target_type_target_id"), table_name="reports")
+    op.drop_table("reports")
     op.drop_index(
         "ix_places_search_name_trigram",
         table_name="places",

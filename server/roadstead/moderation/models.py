@@ -1,0 +1,35 @@
+from datetime import datetime
+from typing import Literal, get_args
+
+from sqlalchemy import BigInteger, Index, Text, text
+from sqlmodel import Field, SQLModel
+
+from roadstead.columns import define_author, define_choice_check, define_id, define_timestamp
+
+TargetType = Literal["place", "review", "media", "post", "thread"]
+ReportState = Literal["open", "resolved"]
+
+
+class Report(SQLModel, table=True):
+    __tablename__ = "reports"
+    __table_args__ = (
+        define_choice_check("target_type", get_args(TargetType)),
+        define_choice_check("state", get_args(ReportState)),
+        Index(None, "target_type", "target_id"),
+        Index(
+            "uq_reports_open_per_member",
+            "target_type",
+            "target_id",
+            "user_id",
+            unique=True,
+            postgresql_where=text("state = 'open'"),
+        ),
+    )
+
+    id: int = define_id()
+    target_type: TargetType = Field(sa_type=Text)
+    target_id: int = Field(sa_type=BigInteger)
+    user_id: int | None = define_author()
+    reason: str
+    state: ReportState = Field(default="open", sa_type=Text)
+    created_at: datetime = define_timestamp()
