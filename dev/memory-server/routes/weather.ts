@@ -1,3 +1,12 @@
-import type { Route } from '../defineRoute';
+import { defineRoute, type Route } from '../defineRoute';
+import { createForecast, createTides } from '../weatherFixtures';
 
-export const routes: Route[] = [];
+const createSampleForecast = () => ({ ...createForecast(), isSample: true });
+
+export const routes: Route[] = [
+  defineRoute('get', '/places/{place_id}/forecast', createSampleForecast),
+  defineRoute('get', '/forecasts', ({ query }) => ({
+    items: query.placeIds.split(',').map((placeId) => ({ placeId, ...createSampleForecast() })),
+  })),
+  defineRoute('get', '/places/{place_id}/tides', () => createTides()),
+];

@@ -1,0 +1,33 @@
+import { randomInt } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+
+import type { Schemas } from '@/api/types';
+
+import { createMember } from './server';
+
+/** The sample run gives a NW breeze here tonight. No tide station is in range. */
+export const LEFKADA = { lat: 38.672, lon: 20.79 };
+/** The Trieste tide station is in range. */
+export const GULF_OF_TRIESTE = { lat: 45.6, lon: 13.62 };
+
+export async function createAnchorage(fields: Partial<Schemas['PlaceCreate']>): Promise<string> {
+  const member = await createMember();
+  const name = `Sample Bay ${randomInt(1000)}`;
+  const { data: place } = await member.api.POST('/places', {
+    body: { name, type: 'anchorage', allowDuplicate: true, ...LEFKADA, ...fields },
+  });
+  return `/places/${place!.id}`;
+}
+
+export function getPanel(page: Page, name: 'Weather' | 'Tide' | 'Shelter') {
+  return page.getByRole('group', { name, exact: true });
+}
+
+/** Waits until the device has stored the response of the query named `queryName`. */
+export async function waitUntilStored(page: Page, queryName: 'forecast' | 'tides'): Promise<void> {
+  await page.waitForFunction(
+    (name) => Object.keys(localStorage).some((key) => key.includes(`["${name}",`)),
+    queryName,
+  );
+}
