@@ -1,19 +1,22 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { useForm } from 'react-hook-form';
-import { Platform } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
+import { z } from 'zod';
 
 import { FormScreen, MultilineField, PickerField, Text } from '@/ui';
 
+const noteSchema = z.object({
+  note: z.string().min(1, 'Write a note.'),
+  seabed: z.string().nullable(),
+});
 const onDiscard = jest.fn();
 const onSave = jest.fn();
 
 function NoteForm() {
   const { control, handleSubmit, formState } = useForm({
-    defaultValues: { note: '', seabed: 'sand' as string | null },
-    resolver: (values) =>
-      values.note
-        ? { values, errors: {} }
-        : { values: {}, errors: { note: { type: 'required', message: 'Write a note.' } } },
+    defaultValues: { note: '', seabed: 'sand' },
+    resolver: zodResolver(noteSchema),
   });
   return (
     <FormScreen
@@ -97,3 +100,15 @@ test('choosing the picker placeholder stores null', async () => {
 
   await waitFor(() => expect(onSave).toHaveBeenCalledWith({ note: 'Weed', seabed: null }));
 });
+
+if (Platform.OS === 'android') {
+  test('the system back action asks before discarding', () => {
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    typeNote('Weed');
+    const handleBack = addEventListener.mock.lastCall![1] as () => boolean;
+
+    act(() => void handleBack());
+
+    expect(screen.getByText('Discard what you entered?')).toBeOnTheScreen();
+  });
+}

@@ -8,6 +8,9 @@ import { Sheet } from '@/ui/overlays/Sheet';
 import { spacing } from '@/ui/theme/tokens';
 import type { Action } from '@/ui/types';
 
+/** The sheet reports closing before its native modal is dismissed, and exposes no later event. */
+const MODAL_DISMISSAL_DELAY_MS = 100;
+
 export interface MenuAction extends Required<Action> {
   isDestructive?: boolean;
 }
@@ -39,7 +42,9 @@ export function ActionMenu({
   function handleClose() {
     setChoice(null);
     onClose();
-    choice?.action?.onPress();
+    if (choice?.action) {
+      setTimeout(choice.action.onPress, MODAL_DISMISSAL_DELAY_MS);
+    }
   }
 
   return (
