@@ -3,7 +3,7 @@
 import re
 from typing import Any
 
-from sqlalchemy import ColumnElement, and_, literal, or_, select
+from sqlalchemy import ColumnElement, Select, and_, literal, or_, select
 from sqlmodel import Session, col, func
 
 from roadstead.places.filters import Condition
@@ -14,7 +14,11 @@ from roadstead.places.serialization import SUMMARY_COLUMNS, SummaryJson, build_s
 MAX_PLACE_COUNT = 300
 MAX_SEARCH_RESULT_COUNT = 30
 MIN_TRIGRAM_LENGTH = 3
-MIN_TYPO_SIMILARITY = 0.4
+MIN_WORD_SIMILARITY = 0.4
+# Higher, so that a frequent word such as "marina" does not match on its own.
+MIN_PHRASE_SIMILARITY = 0.6
+# Bounds the cost of scoring when a frequent word is misspelt.
+MAX_TYPO_CANDIDATE_COUNT = 500
 # Trigrams ignore symbols, so "100%" would otherwise match every name that contains "100".
 TYPO_SEARCH_PATTERN = re.compile(r"[a-z0-9 ]{4,}")
 
@@ -26,8 +30,7 @@ def list_popular_places(
 ) -> list[SummaryJson]:
     # Ranking ids first needs only an index, so the table is read for `limit` rows at most.
     top_ids = select(col(Place.id)).where(*conditions).order_by(*POPULARITY_ORDER).limit(limit)
-    is_top = col(Place.id) == func.any(func.array(top_ids.correlate(None).scalar_subquery()))
-    return read_summaries(session, [is_top], POPULARITY_ORDER, limit)
+    return read_summaries(session, top_ids, POPULARITY_ORDER, limit)
 
 
 def search_places(
@@ -65,18 +68,20 @@ def build_name_conditions(search_text: str) -> list[Condition]:
 def search_similar_names(
     session: Session, search_text: str, conditions: list[Condition], limit: int
 ) -> list[SummaryJson]:
-    threshold = str(MIN_TYPO_SIMILARITY)
+    threshold = str(MIN_PHRASE_SIMILARITY if " " in search_text else MIN_WORD_SIMILARITY)
     session.scalar(select(func.set_config("pg_trgm.word_similarity_threshold", threshold, True)))
     is_similar = literal(search_text).bool_op("<%")(col(Place.search_name))
     order = (func.word_similarity(search_text, Place.search_name).desc(), *POPULARITY_ORDER)
-    return read_summaries(session, [is_similar, *conditions], order, limit)
+    candidate_ids = select(col(Place.id)).where(is_similar, *conditions)
+    return read_summaries(session, candidate_ids.limit(MAX_TYPO_CANDIDATE_COUNT), order, limit)
 
 
 def read_summaries(
     session: Session,
-    conditions: list[Condition],
+    place_ids: Select[int],
     order: tuple[ColumnElement[Any], ...],
     limit: int,
 ) -> list[SummaryJson]:
-    statement = select(*SUMMARY_COLUMNS).where(*conditions).order_by(*order).limit(limit)
+    is_selected = col(Place.id) == func.any(func.array(place_ids.correlate(None).scalar_subquery()))
+    statement = select(*SUMMARY_COLUMNS).where(is_selected).order_by(*order).limit(limit)
     return [build_summary_json(row) for row in session.connection().execute(statement).all()]

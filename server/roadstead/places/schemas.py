@@ -46,6 +46,11 @@ def sort_as(order: tuple[str, ...]) -> AfterValidator:
     return AfterValidator(lambda values: [value for value in order if value in values])
 
 
+def define_omittable_field() -> Any:
+    """Define a field that may be omitted but not null."""
+    return Field(default=None)
+
+
 Name = Annotated[str, Field(min_length=2, max_length=80), BeforeValidator(clean_name)]
 Latitude = Annotated[float, Field(ge=-90, le=90), round_to(COORDINATE_DECIMALS)]
 Longitude = Annotated[float, Field(ge=-180, le=180), round_to(COORDINATE_DECIMALS)]
@@ -89,11 +94,10 @@ class PlaceCreate(PlaceFields):
 class PlaceUpdate(OptionalPlaceFields):
     """The changed fields only. Null clears an optional field."""
 
-    # These four may be omitted but not null, so their placeholder default is never read.
-    name: Name = Field(default_factory=str)
-    type: PlaceType = Field(default_factory=lambda: "anchorage")
-    lat: Latitude = Field(default_factory=float)
-    lon: Longitude = Field(default_factory=float)
+    name: Name = define_omittable_field()
+    type: PlaceType = define_omittable_field()
+    lat: Latitude = define_omittable_field()
+    lon: Longitude = define_omittable_field()
     base_version: int | None = Field(
         default=None,
         ge=1,
