@@ -4,11 +4,15 @@ import { useEffect } from 'react';
 
 import { setUnauthorizedHandler } from '@/api/session';
 import { openSignIn } from '@/auth/guard';
+import { startBoatTracking } from '@/places/boat/store';
+import { startPlaceIndex } from '@/places/index/actions';
 import { startWriteQueue } from '@/sync/sender';
 
 /** Runs the tasks that last as long as the app, whichever screen is open. */
 export function BackgroundTasks(): null {
   useEffect(() => setUnauthorizedHandler(openSignIn), []);
   useEffect(startWriteQueue, []);
+  useEffect(startPlaceIndex, []);
+  useEffect(startBoatTracking, []);
   return null;
 }

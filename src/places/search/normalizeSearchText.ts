@@ -1,0 +1,11 @@
+// `server/roadstead/places/search_text.py` is this module's twin.
+import anyAscii from 'any-ascii';
+
+/** Returns `text` as lower-case ASCII words without apostrophes, separated by one space. */
+export function normalizeSearchText(text: string): string {
+  return anyAscii(text)
+    .toLowerCase()
+    .replace(/['`"]/g, '')
+    .replace(/[\s\-/.,:;()]+/g, ' ')
+    .trim();
+}
