@@ -2,7 +2,7 @@ import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 
 import concurrently from 'concurrently';
-import { renderANSI } from 'uqr';
+import { renderUnicodeCompact } from 'uqr';
 
 import { EXPO_ENVIRONMENT, ROOT_DIRECTORY, runCommand, SERVER_DIRECTORY } from './commands';
 import { findFreePort, waitUntilServing } from './ports';
@@ -88,7 +88,7 @@ async function main(): Promise<void> {
     `${previewUrl}/status`,
   ];
   await Promise.all(readyUrls.map(waitUntilServing));
-  console.log(`\n${renderANSI(phoneUrl)}\n`);
+  console.log(`\n${renderUnicodeCompact(phoneUrl)}\n`);
   console.log(`Phone:       scan the code with Expo Go, or open ${phoneUrl}`);
   console.log(`Preview:     ${previewUrl}`);
   console.log(`API:         http://localhost:${apiPort}/docs`);

@@ -121,7 +121,7 @@ export function createFakeAdapters() {
     fileStore: createFakeFileStore(),
     location,
     photoPicker: {
-      pick: jest.fn(async () => ({ status: 'picked', photo: PICKED_PHOTO })),
+      pick: jest.fn(async () => ({ status: 'picked' as const, photo: PICKED_PHOTO })),
       getPendingPhoto: jest.fn(async () => null),
       downscaleToJpeg: jest.fn(async () => ({
         uri: 'file:///cache/downscaled.jpg',
