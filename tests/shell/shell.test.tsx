@@ -12,6 +12,8 @@ import { loadPersistedStates } from '@/storage/persistedState';
 import { showToast, Text } from '@/ui';
 import { colorsByScheme } from '@/ui/theme/tokens';
 
+import { fakeAdapters } from '../support/fakeAdapters';
+
 function BrokenScreen(): never {
   throw new Error('Rendering failed.');
 }
@@ -69,6 +71,7 @@ describe('after the notice', () => {
 
     await screen.findByRole('tab', { name: 'Dark', selected: true });
     expect(screen.getByText('Settings')).toHaveStyle({ color: colorsByScheme.dark.textPrimary });
+    expect(fakeAdapters.setColorScheme).toHaveBeenLastCalledWith('dark');
   });
 
   test('a credit opens the licence page of its source', async () => {

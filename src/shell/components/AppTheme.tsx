@@ -3,12 +3,18 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect, useMemo } from 'react';
 
+import { getAdapters } from '@/platform/adapters';
 import { useSettings } from '@/settings/store';
 import { ThemeProvider, useTheme } from '@/ui';
 
-/** Applies the theme setting to the components, the navigators, the status bar and the root view. */
+/** Applies the theme setting to the components, the navigators and the system's bars and dialogs. */
 export function AppTheme({ children }: { children: ReactNode }) {
   const { theme } = useSettings();
+
+  useEffect(() => {
+    getAdapters().setColorScheme(theme);
+  }, [theme]);
+
   return (
     <ThemeProvider preference={theme}>
       <SystemTheme>{children}</SystemTheme>
