@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 
 import { setUnauthorizedHandler } from '@/api/session';
 import { openSignIn } from '@/auth/guard';
+import { useGuideDownload } from '@/guides/queries';
 import { startBoatTracking } from '@/places/boat/store';
 import { startPlaceIndex } from '@/places/index/actions';
 import { startWriteQueue } from '@/sync/sender';
@@ -14,5 +15,6 @@ export function BackgroundTasks(): null {
   useEffect(startWriteQueue, []);
   useEffect(startPlaceIndex, []);
   useEffect(startBoatTracking, []);
+  useGuideDownload();
   return null;
 }

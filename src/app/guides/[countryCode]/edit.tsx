@@ -1,0 +1,1 @@
+export { GuideEditScreen as default } from '@/guides/screens/GuideEditScreen';

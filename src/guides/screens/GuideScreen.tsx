@@ -1,0 +1,49 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useSessionUser } from '@/api/session';
+import { GuideLoader } from '@/guides/components/GuideLoader';
+import { SectionCard } from '@/guides/components/SectionCard';
+import { useGuides } from '@/guides/queries';
+import type { Guide } from '@/guides/types';
+import { formatDate } from '@/i18n/dates';
+import { StackScreen, Text } from '@/ui';
+
+function GuideContent({ guide }: { guide: Guide }) {
+  const { t } = useTranslation('guides');
+  const { refetch } = useGuides();
+  const isModerator = useSessionUser()?.isModerator ?? false;
+  const date = formatDate(guide.updatedAt);
+  // The emergency section comes first, so that its numbers need no scrolling.
+  const sections = [
+    ...guide.sections.filter(({ key }) => key === 'emergency'),
+    ...guide.sections.filter(({ key }) => key !== 'emergency'),
+  ];
+
+  return (
+    <StackScreen title={t('guide.subtitle')} fallbackHref="/guides" onRefresh={refetch}>
+      <View>
+        <Text role="heading" variant="title">
+          {guide.name}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {guide.updatedBy
+            ? t('guide.edited', { date, name: guide.updatedBy.displayName })
+            : t('guide.compiled', { date })}{' '}
+          {t('guide.disclaimer')}
+        </Text>
+      </View>
+      {sections.map((section) => (
+        <SectionCard key={section.key} guide={guide} section={section} isEditable={isModerator} />
+      ))}
+    </StackScreen>
+  );
+}
+
+export function GuideScreen() {
+  const { countryCode } = useLocalSearchParams<{ countryCode: string }>();
+  return (
+    <GuideLoader countryCode={countryCode}>{(guide) => <GuideContent guide={guide} />}</GuideLoader>
+  );
+}
