@@ -1,8 +1,1 @@
-import { useTranslation } from 'react-i18next';
-
-import { TabScreen } from '@/ui';
-
-export default function CommunityRoute() {
-  const { t } = useTranslation();
-  return <TabScreen title={t('tabs.community')}>{null}</TabScreen>;
-}
+export { CommunityScreen as default } from '@/community/screens/CommunityScreen';

@@ -1,0 +1,73 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CategoryList } from '@/community/components/CategoryList';
+import { GroupDirectory } from '@/community/components/GroupDirectory';
+import { openThreadForm, ThreadList } from '@/community/components/ThreadList';
+import { ThreadSearchField } from '@/community/components/ThreadSearchField';
+import { categoriesQuery, groupsQuery } from '@/community/queries';
+import { Button, SectionHeader, SegmentedControl, spacing, TabScreen } from '@/ui';
+
+const SEGMENTS = ['groups', 'forum'] as const;
+
+export function CommunityScreen() {
+  const { t } = useTranslation('community');
+  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('groups');
+  const [searchText, setSearchText] = useState('');
+  const groups = useQuery(groupsQuery);
+  const { data: categories } = useQuery(categoriesQuery);
+  const isForum = segment === 'forum';
+
+  return (
+    <TabScreen
+      title={t('title')}
+      isScrollable={!isForum}
+      onRefresh={groups.refetch}
+      trailing={
+        isForum && (
+          <Button
+            label={t('forum.newThread')}
+            icon="plus"
+            size="small"
+            onPress={() => openThreadForm(null)}
+          />
+        )
+      }
+      header={
+        <>
+          <SegmentedControl
+            label={t('segments.label')}
+            options={SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }))}
+            value={segment}
+            onChange={setSegment}
+          />
+          {isForum && <ThreadSearchField value={searchText} onChangeText={setSearchText} />}
+        </>
+      }
+    >
+      {isForum ? (
+        <ThreadList
+          category={null}
+          searchText={searchText}
+          header={
+            categories && (
+              <>
+                <CategoryList categories={categories} />
+                <View style={styles.latestHeader}>
+                  <SectionHeader title={t('forum.latest')} />
+                </View>
+              </>
+            )
+          }
+        />
+      ) : (
+        <GroupDirectory query={groups} />
+      )}
+    </TabScreen>
+  );
+}
+
+// SectionHeader and the list header each add a bottom margin.
+const styles = StyleSheet.create({ latestHeader: { marginBottom: -spacing.sm } });
