@@ -46,22 +46,27 @@ type Candidate = {
 const NO_OFFSET = { x: 0, y: 0 };
 
 function listTileCandidates(tiles: Loaded<ChartTile>[], zoom: number): Candidate[] {
-  const candidatesByRank = new Map<number, Candidate>();
+  const rankedCandidates = new Map<string, [number, Candidate]>();
   for (const [content, id] of new Map(tiles.map((tile) => [tile.content, tile.id]))) {
     const tileWidth = TILE_SIZE * 2 ** (zoom - id.zoom);
     for (const { name, kind, x, y, rank, minZoom, maxZoom } of content.labels) {
       if (zoom < minZoom || zoom > maxZoom) continue;
-      candidatesByRank.set(rank, {
+      const candidate = {
         text: kind === 'country' ? name.toUpperCase() : name,
         kind,
         origin: point(id.x + x / TILE_EXTENT, id.y + y / TILE_EXTENT).multiplyBy(tileWidth),
         offset: NO_OFFSET,
         gap: kind === 'town' ? 4 : 12,
         hasDot: kind === 'town',
-      });
+      };
+      // A label can be in a tile and in its ancestor, and an island can share its country's name.
+      const key = kind === 'town' || kind === 'sea' ? String(rank) : name;
+      if (!rankedCandidates.has(key)) rankedCandidates.set(key, [rank, candidate]);
     }
   }
-  return [...candidatesByRank].sort(([first], [second]) => first - second).map(([, item]) => item);
+  return [...rankedCandidates.values()]
+    .sort(([first], [second]) => first - second)
+    .map(([, item]) => item);
 }
 
 /** A harbour town often lies under a marker. Its name then goes beside the marker, with no dot. */

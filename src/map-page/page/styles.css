@@ -60,9 +60,7 @@ body,
   white-space: nowrap;
 }
 
-.label.town span,
-.label.place span,
-.label.island span {
+.label:not(.sea) span {
   text-shadow:
     1px 1px 1px var(--labelHalo),
     -1px 1px 1px var(--labelHalo),
