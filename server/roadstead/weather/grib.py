@@ -21,7 +21,9 @@ from roadstead.weather.fields import (
 )
 
 END_MARKER = b"7777"
-MAX_PADDING_BYTES = 4096
+# Between messages: record padding or a WMO bulletin header.
+MAX_PADDING_BYTES = 128
+MAX_POINT_COUNT = 20_000_000
 
 VARIABLES_BY_SHORT_NAME = {
     "10u": Variable.WIND_U,
@@ -71,10 +73,11 @@ def read_grib_file(path: Path) -> list[ModelField]:
 
     Not thread-safe: multi-field support is global state in ecCodes.
     """
-    eccodes.codes_grib_multi_support_on()
     require_end_marker(path)
     with path.open("rb") as file:
         try:
+            require_contiguous_messages(path)
+            eccodes.codes_grib_multi_support_on()
             fields = read_messages(file)
         except (eccodes.CodesInternalError, ValueError) as error:
             raise GribFileError(f"decoding failed: {error}") from error
@@ -91,6 +94,24 @@ def require_end_marker(path: Path) -> None:
         file.seek(max(0, file.seek(0, os.SEEK_END) - MAX_PADDING_BYTES))
         if not file.read().rstrip(b"\0\r\n\x03").endswith(END_MARKER):
             raise GribFileError("no GRIB end marker: the file is truncated, compressed or not GRIB")
+
+
+def require_contiguous_messages(path: Path) -> None:
+    """Reject a file with a damaged region, which ecCodes skips without an error."""
+    eccodes.codes_grib_multi_support_off()
+    previous_end = 0
+    for offset, size in eccodes.codes_extract_offsets_sizes(str(path), eccodes.CODES_PRODUCT_GRIB):
+        if offset - previous_end > MAX_PADDING_BYTES:
+            raise GribFileError(f"bytes {previous_end} to {offset} are not a GRIB message")
+        previous_end = offset + size
+
+
+def require_point_counts(handle: int) -> None:
+    """Check the header before it determines the size of an allocation."""
+    point_count = get_integer(handle, "Ni") * get_integer(handle, "Nj")
+    stored_counts = (get_integer(handle, key) for key in ("numberOfDataPoints", "numberOfValues"))
+    if not 0 < max(stored_counts) <= point_count <= MAX_POINT_COUNT:
+        raise GribFileError(f"Ni * Nj = {point_count} is too large or contradicts the data")
 
 
 def read_messages(file: BinaryIO) -> list[ModelField]:
@@ -154,6 +175,7 @@ def read_axes(handle: int) -> tuple[FloatArray, FloatArray]:
     grid_type = get_string(handle, "gridType")
     if grid_type != "regular_ll":
         raise GribFileError(f"gridType is {grid_type}; only regular_ll is supported")
+    require_point_counts(handle)
     first_lat, last_lat, first_lon, last_lon = (
         eccodes.codes_get(handle, f"{axis}Of{corner}GridPointInDegrees", float)
         for axis in ("latitude", "longitude")

@@ -9,7 +9,7 @@ from concurrent.futures.process import BrokenProcessPool
 from pathlib import Path
 from typing import NamedTuple
 
-from roadstead.weather.fields import GribFileError, Grid, ModelField, Run
+from roadstead.weather.fields import Grid, ModelField, Run
 from roadstead.weather.interpolation import GriddedRun, group_fields
 
 logger = logging.getLogger(__name__)
@@ -95,11 +95,11 @@ class ForecastStore:
                 path = pending_paths.pop(0)
                 try:
                     self._fields[path] = executor.submit(decode_file, path).result()
-                except (GribFileError, OSError, MemoryError) as error:
-                    logger.warning("Ignored forecast file %s: %s", path, error)
                 except BrokenProcessPool:
                     logger.warning("Ignored forecast file %s: the decoder process exited", path)
                     return
+                except Exception as error:  # No single file may stop the others from loading.
+                    logger.warning("Ignored forecast file %s: %r", path, error)
                 self._evict_superseded_runs()
 
     def _evict_superseded_runs(self) -> None:

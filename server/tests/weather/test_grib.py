@@ -124,6 +124,8 @@ def test_production_status_marks_a_sample(tmp_path, production_status, is_sample
         pytest.param(gzip.compress, id="compressed"),
         pytest.param(lambda content: content[:-20], id="truncated"),
         pytest.param(lambda content: content + b"GR", id="truncated in a header"),
+        pytest.param(lambda content: content + bytes(500) + content, id="unwritten region"),
+        pytest.param(lambda content: content[:67] + b"\x7f" + content[68:], id="huge Ni"),
         pytest.param(lambda content: encode_message("2t", 290), id="no supported field"),
         pytest.param(lambda content: encode_message("10u", 5000), id="impossible value"),
     ],
