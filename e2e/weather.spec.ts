@@ -24,6 +24,19 @@ test('offline, the stored forecast shows its fetch time and is stale after 3 h',
   await expect(panel.getByLabel(laterStep!)).toBeAttached();
 });
 
+test('a day tab scrolls the table to that day', async ({ app, page }) => {
+  await app.open(await createAnchorage({}));
+  const panel = getPanel(page, 'Weather');
+  const tab = panel.getByRole('tab').nth(3);
+  const weekday = (await tab.innerText()).slice(0, 3);
+  await panel.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+
+  await tab.click();
+
+  await expect(panel.getByLabel(new RegExp(`^${weekday} 0`)).first()).toBeInViewport();
+  await expect(tab).toHaveAttribute('aria-selected', 'true');
+});
+
 test('Tonight follows the shelter directions of the place', async ({ app, page }) => {
   const card = getPanel(page, 'Shelter');
 

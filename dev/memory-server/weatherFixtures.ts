@@ -28,7 +28,10 @@ export function createForecast({
 }: ForecastOptions = {}): Schemas['Forecast'] {
   const firstStepTime = now - (now % STEP_MS);
   const startTime = formatLocalTime(firstStepTime);
-  const run = { source: 'GFS', issuedAt: formatLocalTime(now - runAgeHours * HOUR_MS) };
+  const run = {
+    source: 'GFS',
+    issuedAt: formatLocalTime(now - (now % HOUR_MS) - runAgeHours * HOUR_MS),
+  };
   return {
     ...run,
     isSample: false,

@@ -1,12 +1,21 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
-import { getCompassPoint } from '@/geo';
+import {
+  COMPASS_POINTS,
+  type CompassPoint,
+  getCompassDegrees,
+  getCompassPoint,
+  sortCompassPoints,
+} from '@/geo';
 import { i18n } from '@/i18n';
 import { formatClockTime } from '@/i18n/dates';
+import { formatList } from '@/i18n/format';
 import type { IconName, Tone } from '@/ui';
 import type { OvernightShelter, OvernightWind } from '@/weather/overnightShelter';
 
 const t = i18n.getFixedT(null, 'weather');
+
+const MIN_RANGE_POINT_COUNT = 4;
 
 export const MISSING_VALUE = '–';
 
@@ -23,7 +32,25 @@ export function formatWind({ windKn, windDeg }: OvernightWind): string {
   return t('tonight.wind', { direction: formatDirection(windDeg), speed: formatValue(windKn) });
 }
 
-/** "No gust or wave forecast." Null when every variable was considered. */
+/** "NW 14 kn, gusts 21". */
+export function formatWindAndGusts(wind: OvernightWind): string {
+  if (wind.gustKn === null) return formatWind(wind);
+  return t('tonight.gusts', { wind: formatWind(wind), gust: formatValue(wind.gustKn) });
+}
+
+/** "SE to NW", clockwise, for one arc of four points or more. Otherwise "N, NE and S". */
+export function formatCompassPoints(points: readonly CompassPoint[]): string {
+  const getNeighbour = (point: CompassPoint, step: number) =>
+    getCompassPoint(getCompassDegrees(point) + (step * 360) / COMPASS_POINTS.length);
+  const arcStarts = points.filter((point) => !points.includes(getNeighbour(point, -1)));
+  if (arcStarts.length !== 1) return formatList(sortCompassPoints(points));
+  const arc = points.map((_, index) => getNeighbour(arcStarts[0], index));
+  return arc.length < MIN_RANGE_POINT_COUNT
+    ? formatList(arc)
+    : t('shelter.range', { first: arc[0], last: arc[arc.length - 1] });
+}
+
+/** "No gust or wave forecast". Null when every variable was considered. */
 export function formatMissingVariables({ missingVariables }: OvernightWind): string | null {
   const [first, second] = missingVariables.map((variable) => t(`tonight.variables.${variable}`));
   if (!first) return null;
@@ -33,12 +60,11 @@ export function formatMissingVariables({ missingVariables }: OvernightWind): str
 /** "Until 08:00: NW 14 kn, gusts 21. GFS, 5 h old." */
 export function formatOvernightWind(wind: OvernightWind, now: number): string {
   const hours = Math.max(0, Math.floor((now - Date.parse(wind.issuedAt)) / millisecondsInHour));
+  const missingVariables = formatMissingVariables(wind);
   return [
-    wind.gustKn === null
-      ? t('tonight.summary', { wind: formatWind(wind) })
-      : t('tonight.summaryWithGusts', { wind: formatWind(wind), gust: formatValue(wind.gustKn) }),
+    t('tonight.summary', { wind: formatWindAndGusts(wind) }),
     wind.isSample ? t('tonight.sampleRun') : t('tonight.runAge', { source: wind.source, hours }),
-    formatMissingVariables(wind),
+    missingVariables && `${missingVariables}.`,
   ]
     .filter(Boolean)
     .join(' ');
@@ -55,7 +81,9 @@ export function formatVerdict(shelter: OvernightShelter, isLong: boolean): strin
         : t('tonight.openFrom', { direction, time: formatClockTime(startTime) });
     }
     case 'unknown':
-      return t('tonight.unknown');
+      return shelter.reason === 'noShelterDirections'
+        ? t('tonight.shelterUnknown')
+        : t('tonight.forecastUnknown');
     case 'sheltered':
       return t(`tonight.${length}.${shelter.isEstimated ? 'likelySheltered' : 'sheltered'}`);
     default:

@@ -78,8 +78,8 @@ export function assessOvernightShelter(
   }
 
   const verdict = selectVerdict();
-  // The strongest wind of part of the night would understate it, unless it is already a gale.
-  return { ...verdict, isEstimated, wind: isCovered || verdict.result === 'gale' ? wind : null };
+  const isWindReliable = verdict.result !== 'unknown' || verdict.reason === 'noShelterDirections';
+  return { ...verdict, isEstimated, wind: isWindReliable ? wind : null };
 }
 
 function reachesThreshold(step: ForecastStep, threshold: WindThreshold): boolean {

@@ -1,5 +1,10 @@
 import type { CompassPoint } from '@/geo';
-import { formatMissingVariables, formatOvernightWind, formatVerdict } from '@/weather/format';
+import {
+  formatCompassPoints,
+  formatMissingVariables,
+  formatOvernightWind,
+  formatVerdict,
+} from '@/weather/format';
 import { assessOvernightShelter } from '@/weather/overnightShelter';
 import { compareForTonight } from '@/weather/tonightOrder';
 import type { ShelterPlace } from '@/weather/types';
@@ -28,11 +33,11 @@ describe('the overnight shelter table', () => {
     ['gusts of 34 kn', 'Gale forecast', atStep(5, { gustKn: 34 })],
     ['a gale in an old run', 'Gale forecast', { ...atStep(3, { gustKn: 40 }), runAgeHours: 30 }],
     ['a gale in a short run', 'Gale forecast', { ...atStep(1, { gustKn: 40 }), stepCount: 2 }],
-    ['a run 24 h old', 'Shelter not known', { runAgeHours: 24 }],
-    ['a run that ends before 08:00', 'Shelter not known', { stepCount: 5 }],
-    ['a run that starts after now', 'Shelter not known', { now: NOW + 3 * 3_600_000 }],
-    ['a step without wind', 'Shelter not known', atStep(2, { windKn: null, windDeg: null })],
-    ['climatology only', 'Shelter not known', { stepCount: 0 }],
+    ['a run 24 h old', 'Tonight not known', { runAgeHours: 24 }],
+    ['a run that ends before 08:00', 'Tonight not known', { stepCount: 5 }],
+    ['a run that starts after now', 'Tonight not known', { now: NOW + 3 * 3_600_000 }],
+    ['a step without wind', 'Tonight not known', atStep(2, { windKn: null, windDeg: null })],
+    ['climatology only', 'Tonight not known', { stepCount: 0 }],
     ['10 kn from N', 'Open to N from 02:00', atStep(3, { windKn: 10, gustKn: 12, windDeg: 0 })],
     ['gusts of 15 kn from E', 'Open to E now', atStep(0, { windKn: 6, gustKn: 15, windDeg: 90 })],
     ['waves of 1 m from S', 'Open to S from 23:00', atStep(2, { waveM: 1, waveDeg: 180 })],
@@ -79,8 +84,8 @@ describe('estimated shelter', () => {
 });
 
 test.each([
-  [{ gustKn: null, waveM: null }, 'No gust or wave forecast.'],
-  [{ waveDeg: null }, 'No wave direction forecast.'],
+  [{ gustKn: null, waveM: null }, 'No gust or wave forecast'],
+  [{ waveDeg: null }, 'No wave direction forecast'],
   [{}, null],
 ])('the result names what it could not consider: %j', (values, expectedText) => {
   expect(formatMissingVariables(assess(atStep(2, values)).wind!)).toBe(expectedText);
@@ -90,6 +95,14 @@ test('the summary gives the wind, the gusts, the model and its age', () => {
   expect(formatOvernightWind(assess().wind!, NOW)).toBe(
     'Until 08:00: NW 14 kn, gusts 21. GFS, 5 h old.',
   );
+});
+
+test.each<[CompassPoint[], string]>([
+  [['N', 'NE', 'W', 'NW'], 'W to NE'],
+  [['N', 'NE', 'NW'], 'NW, N and NE'],
+  [['W', 'N', 'NE', 'S'], 'N, NE, S and W'],
+])('the directions %j read "%s"', (points, expectedText) => {
+  expect(formatCompassPoints(points)).toBe(expectedText);
 });
 
 test('Tonight orders by prohibition, then shelter, then distance', () => {

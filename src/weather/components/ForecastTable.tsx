@@ -11,7 +11,7 @@ import { type ForecastDay, groupStepsByDay } from '@/weather/forecastSteps';
 import { formatDirection, formatValue } from '@/weather/format';
 import type { ForecastStep } from '@/weather/types';
 
-const COLUMN_WIDTH = 42;
+const MIN_COLUMN_WIDTH = 39;
 
 interface ForecastTableProps {
   steps: readonly ForecastStep[];
@@ -26,7 +26,11 @@ export function ForecastTable({ steps, today }: ForecastTableProps) {
   const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
   const scrollView = useRef<ScrollView>(null);
   const [scrolledDate, setScrolledDate] = useState(today);
-  const columnWidth = COLUMN_WIDTH * scale;
+  const [viewportWidth, setViewportWidth] = useState(0);
+  // Whole columns only: a clipped "25" would read as "2".
+  const visibleColumnCount = Math.floor(viewportWidth / (MIN_COLUMN_WIDTH * scale));
+  const columnWidth =
+    visibleColumnCount > 0 ? viewportWidth / visibleColumnCount : MIN_COLUMN_WIDTH * scale;
   const days = groupStepsByDay(steps, today);
   const selectedDay = days.find(({ date }) => date === scrolledDate) ?? days[0];
   const rows = FORECAST_ROWS.filter(
@@ -76,6 +80,8 @@ export function ForecastTable({ steps, today }: ForecastTableProps) {
           role="list"
           aria-label={t('panel.steps')}
           showsHorizontalScrollIndicator={false}
+          snapToInterval={columnWidth}
+          onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
           scrollEventThrottle={100}
           onScroll={({ nativeEvent }) => selectVisibleDay(nativeEvent)}
         >

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { COMPASS_POINTS, sortCompassPoints } from '@/geo';
-import { formatList } from '@/i18n/format';
+import { COMPASS_POINTS, getCompassDegrees } from '@/geo';
 import { Button, Card, layoutStyles, Separator, spacing, Text } from '@/ui';
 import { ShelterRose } from '@/weather/components/ShelterRose';
 import { TonightSummary } from '@/weather/components/TonightSummary';
 import { TonightTag } from '@/weather/components/TonightTag';
+import { formatCompassPoints } from '@/weather/format';
 import { useOvernightShelter } from '@/weather/hooks/useOvernightShelter';
 import { getShelterDirections } from '@/weather/overnightShelter';
 import type { ShelterPlace } from '@/weather/types';
@@ -23,13 +23,14 @@ export function ShelterCard({ place, onEditShelter }: ShelterCardProps) {
   const { points, isEstimated } = getShelterDirections(place);
   const openPoints = COMPASS_POINTS.filter((point) => !points.includes(point));
   const isOpen = shelter.result === 'open';
+  const isOpenToWind = isOpen && shelter.cause === 'wind';
 
   function describeDirections(): string {
     if (points.length === 0) return t('shelter.invitation');
     if (openPoints.length === 0) return t('shelter.allRound');
     return t('shelter.directions', {
-      sheltered: formatList(sortCompassPoints(points)),
-      open: formatList(openPoints),
+      sheltered: formatCompassPoints(points),
+      open: formatCompassPoints(openPoints),
     });
   }
 
@@ -39,8 +40,10 @@ export function ShelterCard({ place, onEditShelter }: ShelterCardProps) {
         <ShelterRose
           shelteredPoints={points}
           isEstimated={isEstimated}
-          windDeg={shelter.wind?.windDeg ?? null}
-          windColor={shelter.result === 'gale' ? 'danger' : 'textPrimary'}
+          windDeg={
+            isOpenToWind ? getCompassDegrees(shelter.direction) : (shelter.wind?.windDeg ?? null)
+          }
+          windColor={isOpenToWind ? 'caution' : 'textPrimary'}
         />
         <View style={styles.description}>
           <TonightTag place={place} variant="heading" />

@@ -6,6 +6,7 @@ import {
   formatMissingVariables,
   formatVerdict,
   formatWind,
+  formatWindAndGusts,
   VERDICT_STYLES,
 } from '@/weather/format';
 import { useOvernightShelter } from '@/weather/hooks/useOvernightShelter';
@@ -22,13 +23,15 @@ export function TonightTag({ place, variant }: TonightTagProps) {
   const { shelter, isLoading } = useOvernightShelter(place);
   if (isLoading) return <Tag label={t('tonight.loading')} />;
 
-  const { wind } = shelter;
-  const cardWind = variant === 'card' && shelter.result !== 'unknown' ? wind : null;
+  const wind = shelter.result === 'unknown' ? null : shelter.wind;
+  const cardWind = variant === 'card' ? wind : null;
+  const isSevere = shelter.result === 'gale' || shelter.result === 'strongWind';
   const label = joinDetails([
     formatVerdict(shelter, variant !== 'row'),
-    cardWind && formatWind(cardWind),
+    // An open result names its own direction, which can differ from the strongest wind's.
+    cardWind && shelter.result !== 'open' && (isSevere ? formatWindAndGusts : formatWind)(cardWind),
     cardWind && formatMissingVariables(cardWind),
-    shelter.result !== 'unknown' && wind?.isSample && t('tonight.sample'),
+    wind?.isSample && t('tonight.sample'),
   ]);
   return <Tag label={label} {...VERDICT_STYLES[shelter.result]} />;
 }
