@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 
 import { setUnauthorizedHandler } from '@/api/session';
 import { openSignIn } from '@/auth/guard';
+import { useAccountRefresh } from '@/auth/hooks/useAccountRefresh';
 import { useGuideDownload } from '@/guides/queries';
 import { startBoatTracking } from '@/places/boat/store';
 import { startPlaceIndex } from '@/places/index/actions';
@@ -16,5 +17,6 @@ export function BackgroundTasks(): null {
   useEffect(startPlaceIndex, []);
   useEffect(startBoatTracking, []);
   useGuideDownload();
+  useAccountRefresh();
   return null;
 }

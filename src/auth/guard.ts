@@ -18,7 +18,7 @@ function needsVerification({ allowsUnverifiedEmail }: GuardOptions): boolean {
 export function requireMember(action: () => void, options: GuardOptions = {}): void {
   if (sessionState.user && !needsVerification(options)) return action();
   interruptedAction = { ...options, run: action };
-  router.push(sessionState.user ? '/verify-email' : '/sign-in');
+  router.navigate(sessionState.user ? '/verify-email' : '/sign-in');
 }
 
 export function openAsMember(href: string): void {
@@ -27,8 +27,12 @@ export function openAsMember(href: string): void {
 
 /** Opens Sign-in, and afterwards returns to the current screen. */
 export function openSignIn(): void {
+  discardInterruptedAction();
+  router.navigate('/sign-in');
+}
+
+export function discardInterruptedAction(): void {
   interruptedAction = undefined;
-  router.push('/sign-in');
 }
 
 /** Leaves the sign-in screens, which replace one another, and resumes the interrupted action. */
@@ -39,7 +43,21 @@ export function finishSignIn(): void {
   action?.run();
 }
 
+/** Leaves the verification screen. The action resumes only if it needs no verified address. */
+export function postponeVerification(): void {
+  if (interruptedAction && needsVerification(interruptedAction)) cancelSignIn();
+  else finishSignIn();
+}
+
 export function cancelSignIn(): void {
-  interruptedAction = undefined;
+  discardInterruptedAction();
   goBack();
+}
+
+/** Moves between the sign-in screens, keeping the interrupted action and the typed `email`. */
+export function replaceSignInScreen(
+  pathname: '/sign-in' | '/sign-up' | '/reset-password',
+  email: string,
+): void {
+  router.replace({ pathname, params: email ? { email } : {} });
 }
