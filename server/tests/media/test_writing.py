@@ -110,3 +110,11 @@ def test_only_author_or_moderator_deletes(
 
     assert response.status_code == expected_status
     assert (read_row(database, Media, note["id"]) is None) == (expected_status == 204)
+
+
+def test_note_can_be_sent_url_encoded(client, member, place):
+    fields = {"placeId": place.id, "kind": "note", "caption": "Fuel & water: 100% fine"}
+
+    response = client.post("/media", data=fields, headers=member.headers)
+
+    assert response.json()["caption"] == fields["caption"]

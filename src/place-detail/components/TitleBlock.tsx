@@ -1,0 +1,93 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { openAsMember } from '@/auth/guard';
+import { formatCoordinates } from '@/geo';
+import { detailStyles } from '@/place-detail/layout';
+import { copyCoordinates } from '@/place-detail/sharing';
+import { getFactLabel } from '@/places/facts';
+import type { PlaceSummary } from '@/places/types';
+import {
+  ActionTileRow,
+  createThemedStyles,
+  Icon,
+  RatingSummary,
+  sizes,
+  spacing,
+  Text,
+  Touchable,
+} from '@/ui';
+
+const ACTIONS = [
+  { name: 'review', icon: 'star-outline', route: 'review' },
+  { name: 'photo', icon: 'camera-outline', route: 'add-photo' },
+  { name: 'note', icon: 'note-text-outline', route: 'add-note' },
+  { name: 'warning', icon: 'alert-outline', route: 'add-warning' },
+  { name: 'edit', icon: 'pencil-outline', route: 'edit' },
+] as const;
+
+export function TitleBlock({ place }: { place: PlaceSummary }) {
+  const { t } = useTranslation('placeDetail');
+  const styles = useStyles();
+  const coordinates = formatCoordinates(place);
+  return (
+    <View style={styles.surface}>
+      <View style={[detailStyles.column, styles.content]}>
+        <Text role="heading" variant="title" selectable>
+          {place.name}
+        </Text>
+        <Text variant="detail" color="textSecondary">
+          {`${getFactLabel(place.type)} · `}
+          {place.countryName ? (
+            <>
+              <Text
+                role="link"
+                variant="label"
+                color="accent"
+                onPress={() => router.push(`/guides/${place.countryCode}`)}
+              >
+                {place.countryName}
+              </Text>
+              {' · '}
+            </>
+          ) : null}
+          <RatingSummary average={place.averageRating} reviewCount={place.reviewCount} isLong />
+        </Text>
+        <Touchable
+          aria-label={t('copyCoordinates', { coordinates })}
+          onPress={() => void copyCoordinates(place)}
+          style={styles.coordinates}
+        >
+          <Text variant="detail" color="textSecondary" isTabular style={styles.coordinatesText}>
+            {coordinates}
+          </Text>
+          <Icon name="content-copy" size={16} color="textSecondary" />
+        </Touchable>
+        <ActionTileRow
+          actions={ACTIONS.map(({ name, icon, route }) => ({
+            icon,
+            label: t(`actions.${name}`),
+            accessibilityLabel: t(`actions.${name}Label`),
+            onPress: () => openAsMember(`/places/${place.id}/${route}`),
+          }))}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  surface: { paddingVertical: spacing.lg, backgroundColor: colors.surface },
+  content: { gap: 2 },
+  coordinates: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: 6,
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    marginTop: -spacing.xs,
+  },
+  coordinatesText: { flexShrink: 1 },
+}));
