@@ -1,0 +1,1 @@
+export { EditPlaceScreen as default } from '@/place-form/screens/EditPlaceScreen';

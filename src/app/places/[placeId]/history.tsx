@@ -1,0 +1,1 @@
+export { PlaceHistoryScreen as default } from '@/place-form/screens/PlaceHistoryScreen';

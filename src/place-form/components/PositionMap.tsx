@@ -1,0 +1,68 @@
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard, useWindowDimensions } from 'react-native';
+
+import { ChartView, type ChartViewHandle, PLACE_ZOOM, type Viewport } from '@/chart';
+import { formatCoordinates, isWithinBounds, type Position } from '@/geo';
+import type { PlaceFormState } from '@/place-form/hooks/usePlaceForm';
+import { useBoatPosition } from '@/places/boat/store';
+import { playSelectionHaptic, radii } from '@/ui';
+
+const WINDOW_HEIGHT_FRACTION = 0.32;
+
+function useIsKeyboardOpen(): boolean {
+  const [isOpen, setIsOpen] = useState(false);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', () => setIsOpen(true)),
+      Keyboard.addListener('keyboardDidHide', () => setIsOpen(false)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return isOpen;
+}
+
+/** Belongs outside the scrolling content, which would otherwise take its drag gestures. */
+export function PositionMap({ state }: { state: PlaceFormState }) {
+  const { form, values, check, resetPositionChecks } = state;
+  const { lat, lon, type } = values;
+  const chartRef = useRef<ChartViewHandle>(null);
+  const viewportRef = useRef<Viewport | null>(null);
+  const boat = useBoatPosition();
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
+  const isKeyboardOpen = useIsKeyboardOpen();
+
+  // Follows a typed or restored position that has left the view.
+  useEffect(() => {
+    const bounds = viewportRef.current?.bounds;
+    if (bounds && !isWithinBounds({ lat, lon }, bounds)) chartRef.current?.moveTo({ lat, lon });
+  }, [lat, lon]);
+
+  function movePin(position: Position): void {
+    form.setValue('lat', position.lat, { shouldDirty: true });
+    form.setValue('lon', position.lon, { shouldDirty: true });
+    form.setValue('coordinates', formatCoordinates(position), { shouldValidate: true });
+    resetPositionChecks();
+    playSelectionHaptic();
+  }
+
+  return (
+    <ChartView
+      ref={chartRef}
+      initialCamera={{ lat, lon, zoom: PLACE_ZOOM }}
+      pins={check.nearbyPlaces}
+      boat={boat}
+      draggablePin={{ lat, lon, type }}
+      onDraggablePinMove={movePin}
+      onMapPress={movePin}
+      onViewportChange={(viewport) => (viewportRef.current = viewport)}
+      style={{
+        flex: 0,
+        flexBasis: 'auto',
+        height,
+        borderRadius: radii.card,
+        // On a small phone the keyboard leaves room for the field or the map, not both.
+        display: isKeyboardOpen ? 'none' : 'flex',
+      }}
+    />
+  );
+}
