@@ -1,0 +1,30 @@
+import { useCallback, useRef, useState } from 'react';
+
+import type { ChartViewHandle, Viewport } from '@/chart';
+import type { Position } from '@/geo';
+import { getUncoveredCenter, type VerticalInsets } from '@/map/camera';
+import { getLastCamera, saveCamera } from '@/map/store';
+import type { MapArea } from '@/nearby/origin';
+import { setPlaceViewport } from '@/places/index/actions';
+
+/** Centres `position`. It zooms in as far as `minZoom`, and never zooms out. */
+export type ShowPosition = (position: Position, minZoom?: number) => void;
+
+/** Restores, moves and saves the camera. `area` changes only when the map comes to rest. */
+export function useMapCamera() {
+  const chartRef = useRef<ChartViewHandle>(null);
+  const [initialCamera] = useState(getLastCamera);
+  const [area, setArea] = useState<MapArea>({ center: initialCamera });
+
+  const showPosition: ShowPosition = useCallback((position, minZoom = 0) => {
+    chartRef.current?.moveTo(position, Math.max(getLastCamera().zoom, minZoom));
+  }, []);
+
+  function recordViewport(viewport: Viewport, insets: VerticalInsets): void {
+    saveCamera(viewport);
+    setPlaceViewport(viewport.bounds);
+    setArea({ center: getUncoveredCenter(viewport, insets), bounds: viewport.bounds });
+  }
+
+  return { chartRef, initialCamera, area, showPosition, recordViewport };
+}
