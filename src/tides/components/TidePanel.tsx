@@ -7,24 +7,13 @@ import { getQueryView } from '@/api/queryView';
 import type { Schemas } from '@/api/types';
 import { formatDistance } from '@/geo';
 import { formatRelativeTime } from '@/i18n/dates';
+import { PanelPlaceholder } from '@/places/components/PanelPlaceholder';
 import { useCurrentTime } from '@/platform/useCurrentTime';
 import { TideCurve } from '@/tides/components/TideCurve';
 import { TideTable } from '@/tides/components/TideTable';
 import { getTidesQueryOptions, TIDES_STALE_TIME_MS } from '@/tides/queries';
 import { formatHeight, interpolateHeight, selectExtremes } from '@/tides/tideLevel';
-import {
-  Card,
-  EmptyState,
-  ErrorState,
-  Icon,
-  OfflineState,
-  radii,
-  Skeleton,
-  SkeletonGroup,
-  spacing,
-  Tag,
-  Text,
-} from '@/ui';
+import { Card, EmptyState, Icon, spacing, Tag, Text } from '@/ui';
 
 interface TideContentProps {
   tides: Schemas['Tides'];
@@ -98,23 +87,14 @@ export function TidePanel({ placeId }: { placeId: string }) {
       aria-label={t('title')}
       trailing={hasData && <CurrentLevel tides={view.data} now={now} />}
     >
-      {view.status === 'loading' && (
-        <SkeletonGroup style={styles.skeleton}>
-          <Skeleton height={104} radius={radii.tag} />
-          <Skeleton height={60} radius={radii.tag} />
-          <Skeleton width="70%" height={13} />
-        </SkeletonGroup>
-      )}
-      {view.status === 'offline' && (
-        <OfflineState
-          title={t('offline.title')}
-          message={t('offline.message')}
+      {!hasData && (
+        <PanelPlaceholder
+          status={view.status}
+          skeletonHeights={[104, 60]}
+          offline={{ title: t('offline.title'), message: t('offline.message') }}
+          errorTitle={t('errorTitle')}
           onRetry={refetch}
-          isCompact
         />
-      )}
-      {view.status === 'error' && (
-        <ErrorState title={t('errorTitle')} onRetry={refetch} isCompact />
       )}
       {hasData && <TideContent tides={view.data} now={now} />}
       {hasData &&
@@ -132,5 +112,4 @@ export function TidePanel({ placeId }: { placeId: string }) {
 const styles = StyleSheet.create({
   level: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   notes: { gap: spacing.xs },
-  skeleton: { gap: spacing.md },
 });

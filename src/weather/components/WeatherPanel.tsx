@@ -2,24 +2,13 @@ import { useQuery } from '@tanstack/react-query';
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '@/api/connectivity';
 import { getQueryView } from '@/api/queryView';
 import { formatDeviceTime } from '@/i18n/dates';
+import { PanelPlaceholder } from '@/places/components/PanelPlaceholder';
 import { useCurrentTime } from '@/platform/useCurrentTime';
-import {
-  Button,
-  Card,
-  ErrorState,
-  OfflineState,
-  radii,
-  Skeleton,
-  SkeletonGroup,
-  spacing,
-  Tag,
-  Text,
-} from '@/ui';
+import { Button, Card, Tag, Text } from '@/ui';
 import { ForecastContent } from '@/weather/components/ForecastContent';
 import { FORECAST_STALE_TIME_MS, getForecastQueryOptions } from '@/weather/queries';
 
@@ -60,23 +49,14 @@ export function WeatherPanel({ placeId }: { placeId: string }) {
       aria-label={t('panel.title')}
       trailing={hasData && <FetchTime fetchedAt={view.fetchedAt} now={now} isStale={isStale} />}
     >
-      {view.status === 'loading' && (
-        <SkeletonGroup style={styles.skeleton}>
-          <Skeleton height={52} radius={radii.tag} />
-          <Skeleton height={190} radius={radii.tag} />
-          <Skeleton width="60%" height={13} />
-        </SkeletonGroup>
-      )}
-      {view.status === 'offline' && (
-        <OfflineState
-          title={t('panel.offlineTitle')}
-          message={t('panel.offlineMessage')}
+      {!hasData && (
+        <PanelPlaceholder
+          status={view.status}
+          skeletonHeights={[52, 190]}
+          offline={{ title: t('panel.offlineTitle'), message: t('panel.offlineMessage') }}
+          errorTitle={t('panel.errorTitle')}
           onRetry={refetch}
-          isCompact
         />
-      )}
-      {view.status === 'error' && (
-        <ErrorState title={t('panel.errorTitle')} onRetry={refetch} isCompact />
       )}
       {hasData && <ForecastContent forecast={view.data} now={now} />}
       {isStale && isOnline && (
@@ -92,5 +72,3 @@ export function WeatherPanel({ placeId }: { placeId: string }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ skeleton: { gap: spacing.md } });
