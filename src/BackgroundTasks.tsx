@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { setUnauthorizedHandler } from '@/api/session';
 import { openSignIn } from '@/auth/guard';
 import { useAccountRefresh } from '@/auth/hooks/useAccountRefresh';
+import { useFavouritesQuery } from '@/favourites/hooks/useFavourites';
 import { useGuideDownload } from '@/guides/queries';
 import { startBoatTracking } from '@/places/boat/store';
 import { startPlaceIndex } from '@/places/index/actions';
@@ -18,5 +19,6 @@ export function BackgroundTasks(): null {
   useEffect(startBoatTracking, []);
   useGuideDownload();
   useAccountRefresh();
+  useFavouritesQuery();
   return null;
 }

@@ -1,0 +1,1 @@
+export { MyPlacesScreen as default } from '@/statistics/screens/MyPlacesScreen';

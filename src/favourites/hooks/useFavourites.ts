@@ -1,0 +1,49 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { snapshot, subscribe } from 'valtio';
+
+import { useSessionUser } from '@/api/session';
+import {
+  discardForeignFavourites,
+  favouriteState,
+  getFavouritesQueryOptions,
+} from '@/favourites/store';
+import { favouriteWrite } from '@/favourites/writes';
+import type { PlaceSummary } from '@/places/types';
+import type { QueueEntry } from '@/sync/entries';
+import { useOwnerId, useQueuedWrites } from '@/sync/hooks/useQueue';
+
+export type Favourite = { place: PlaceSummary; unsentEntry?: QueueEntry };
+
+const subscribeToFavourites = (listener: () => void) => subscribe(favouriteState, listener);
+const getFavouritesSnapshot = () => snapshot(favouriteState) as typeof favouriteState;
+
+/** Returns the member's favourites by place id, with queued writes applied. It sends no request. */
+export function useFavourites(): { byPlaceId: Map<string, Favourite>; fetchedAt: number | null } {
+  const stored = useSyncExternalStore(subscribeToFavourites, getFavouritesSnapshot);
+  const isOwnList = stored.ownerId === useOwnerId();
+  const places = isOwnList ? stored.places : undefined;
+  const entries = useQueuedWrites(favouriteWrite);
+
+  const byPlaceId = useMemo(() => {
+    const favourites = new Map<string, Favourite>(places?.map((place) => [place.id, { place }]));
+    for (const entry of entries.filter(({ failure }) => !failure)) {
+      const { placeId, place, isFavourite } = entry.payload;
+      if (isFavourite) {
+        favourites.set(placeId, { place: { ...place, id: placeId }, unsentEntry: entry });
+      } else {
+        favourites.delete(placeId);
+      }
+    }
+    return favourites;
+  }, [places, entries]);
+
+  return { byPlaceId, fetchedAt: isOwnList ? stored.fetchedAt : null };
+}
+
+/** Fetches the list on mount, foreground and reconnect, and deletes it at sign-out. */
+export function useFavouritesQuery() {
+  const ownerId = useOwnerId();
+  useEffect(discardForeignFavourites, [ownerId]);
+  return useQuery({ ...getFavouritesQueryOptions(ownerId), enabled: useSessionUser() !== null });
+}
