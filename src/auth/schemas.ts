@@ -12,7 +12,7 @@ const MAX_DISPLAY_NAME_LENGTH = 40;
 /** Looser than `z.email()`, which rejects the non-ASCII addresses that the server accepts. */
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 
-function limitLength(schema: z.ZodString, min: number, max: number): z.ZodString {
+export function limitLength(schema: z.ZodString, min: number, max: number): z.ZodString {
   return schema
     .refine((text) => countCharacters(text) >= min, i18n.t('auth:errors.tooShort', { min }))
     .refine((text) => countCharacters(text) <= max, i18n.t('auth:errors.tooLong', { max }));
