@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { sessionState } from '@/api/session';
 import { RESEND_COOLDOWN_MS } from '@/auth/components/ResendButton';
@@ -39,7 +39,7 @@ test('a 429 names the time from Retry-After', async () => {
 
 test('signing in while offline reports the missing connection', async () => {
   await renderApp('/sign-in');
-  await goOffline();
+  await act(async () => goOffline());
   await submitSignIn();
   expect(screen.getByText(/No connection/)).toBeOnTheScreen();
 });

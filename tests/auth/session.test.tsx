@@ -19,7 +19,7 @@ const MEMBER_AUTHORIZATION = `Bearer ${createSession(MEMBER).token}`;
 
 function getLastSignOutAuthorization(): string | null {
   const request = sentRequests.filter(({ path }) => path === '/auth/signout').pop();
-  return new Headers(request?.headers).get('Authorization');
+  return request?.headers.get('Authorization') ?? null;
 }
 
 async function renderMemberApp(): Promise<void> {

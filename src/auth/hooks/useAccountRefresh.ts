@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { subscribeKey } from 'valtio/utils';
 
-import { useIsOnline } from '@/api/connectivity';
+import { connectivityState } from '@/api/connectivity';
 import { useSessionUser } from '@/api/session';
 import { accountQueryOptions } from '@/auth/account';
 import { revokeSignedOutTokens } from '@/auth/signOut';
@@ -11,9 +12,12 @@ import { revokeSignedOutTokens } from '@/auth/signOut';
  * moderator flag change elsewhere. A reconnect also completes a sign-out made offline.
  */
 export function useAccountRefresh(): void {
-  const isOnline = useIsOnline();
   useQuery({ ...accountQueryOptions, enabled: useSessionUser() !== null, notifyOnChangeProps: [] });
-  useEffect(() => {
-    if (isOnline) void revokeSignedOutTokens();
-  }, [isOnline]);
+  useEffect(
+    () =>
+      subscribeKey(connectivityState, 'isOnline', (isOnline) => {
+        if (isOnline) void revokeSignedOutTokens();
+      }),
+    [],
+  );
 }

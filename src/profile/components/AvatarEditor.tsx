@@ -39,7 +39,11 @@ export function AvatarEditor({ user }: { user: SessionUser }) {
   });
 
   const actions: MenuAction[] = [
-    { label: t('avatar.gallery'), icon: 'image-multiple-outline', onPress: () => mutate('gallery') },
+    {
+      label: t('avatar.gallery'),
+      icon: 'image-multiple-outline',
+      onPress: () => mutate('gallery'),
+    },
     { label: t('avatar.camera'), icon: 'camera-outline', onPress: () => mutate('camera') },
   ];
   if (user.avatarUrl) {

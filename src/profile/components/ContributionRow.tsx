@@ -6,16 +6,7 @@ import { formatRelativeTime } from '@/i18n/dates';
 import { joinDetails } from '@/i18n/format';
 import { PhotoThumbnail } from '@/media/components/PhotoThumbnail';
 import type { Contribution, ContributionKind } from '@/profile/queries';
-import {
-  IconDisc,
-  type IconName,
-  ListRow,
-  radii,
-  spacing,
-  Stars,
-  Text,
-  toneColors,
-} from '@/ui';
+import { IconDisc, type IconName, ListRow, radii, spacing, Stars, Text, toneColors } from '@/ui';
 
 const LEADING_SIZE = 44;
 

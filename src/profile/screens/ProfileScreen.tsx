@@ -38,7 +38,12 @@ function NavigationRow({ link, ...rowProps }: NavigationRowProps) {
   const { t } = useTranslation('profile');
   const { href, icon } = LINKS[link];
   return (
-    <ListRow {...rowProps} icon={icon} title={t(`links.${link}`)} onPress={() => router.push(href)} />
+    <ListRow
+      {...rowProps}
+      icon={icon}
+      title={t(`links.${link}`)}
+      onPress={() => router.push(href)}
+    />
   );
 }
 
