@@ -38,11 +38,12 @@ const mediaWriteBase: Omit<WriteDefinition<MediaPayload, Media>, 'kind'> = {
       const upload = { filePath: photoPath, fields, idempotencyKey, onProgress: reportProgress };
       return uploadPhoto<Media>({ path: '/media', ...upload });
     }
+    const bodySerializer = () => new URLSearchParams(fields).toString();
     const headers = {
       ...withIdempotencyKey(idempotencyKey),
       'Content-Type': 'application/x-www-form-urlencoded',
     };
-    return unwrap(backgroundApi.POST('/media', { body: fields, headers }));
+    return unwrap(backgroundApi.POST('/media', { body: fields, bodySerializer, headers }));
   },
   onSent(media) {
     updateCachedMedia(media.placeId, media.kind, (items) => [

@@ -6,7 +6,8 @@ import { openAsMember } from '@/auth/guard';
 import { MediaBody, UnsentMediaBody } from '@/media/components/MediaBody';
 import { useMediaList } from '@/media/hooks/useMediaList';
 import type { PlaceSummary } from '@/places/types';
-import { Button, Card, ContentState, LoadMoreFooter, Separator, spacing, Text } from '@/ui';
+import { ListStatus } from '@/reviews/components/ListStatus';
+import { Button, Card, LoadMoreFooter, Separator, spacing } from '@/ui';
 
 const COLLAPSED_NOTE_COUNT = 2;
 
@@ -16,7 +17,7 @@ export function NotesCard({ place }: { place: PlaceSummary }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const notes = isExpanded ? list.items : list.items.slice(0, COLLAPSED_NOTE_COUNT);
   const hasMore = notes.length < list.items.length || list.hasNextPage;
-  const loadedStatus = notes.length + list.unsentEntries.length === 0 ? 'empty' : 'content';
+  const isEmpty = notes.length + list.unsentEntries.length === 0;
 
   return (
     <Card
@@ -36,24 +37,19 @@ export function NotesCard({ place }: { place: PlaceSummary }) {
       {list.unsentEntries.map((entry) => (
         <UnsentMediaBody key={entry.id} entry={entry} />
       ))}
-      <ContentState
-        isCompact
-        status={list.status === 'data' ? loadedStatus : list.status}
+      <ListStatus
+        status={list.status}
+        isEmpty={isEmpty}
+        emptyMessage={t('notes.empty')}
         offlineMessage={t('notes.notStored')}
         onRetry={list.refetch}
-        empty={
-          <Text variant="detail" color="textSecondary">
-            {t('notes.empty')}
-          </Text>
-        }
-      >
-        {notes.map((note, index) => (
-          <Fragment key={note.id}>
-            {index + list.unsentEntries.length > 0 && <Separator />}
-            <MediaBody media={note} placeName={place.name} />
-          </Fragment>
-        ))}
-      </ContentState>
+      />
+      {notes.map((note, index) => (
+        <Fragment key={note.id}>
+          {index + list.unsentEntries.length > 0 && <Separator />}
+          <MediaBody media={note} placeName={place.name} />
+        </Fragment>
+      ))}
       {list.isFetchNextPageError ? (
         <LoadMoreFooter isLoading={list.isFetchingNextPage} hasError onRetry={list.loadMore} />
       ) : (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { joinDetails } from '@/i18n/format';
 import { UnsentPhoto } from '@/media/components/UnsentPhoto';
 import type { MediaList } from '@/media/hooks/useMediaList';
 import { EntryStatus } from '@/sync/components/EntryStatus';
@@ -17,7 +18,7 @@ export function UnsentPhotosCard({ entries }: { entries: MediaList['unsentEntrie
           <UnsentPhoto photoPath={entry.payload.photoPath ?? ''} style={styles.photo} />
           <View style={styles.status}>
             <Text variant="label" numberOfLines={2}>
-              {entry.payload.caption || t('pending.photo')}
+              {joinDetails([t('photos.own'), entry.payload.caption])}
             </Text>
             <EntryStatus entry={entry} />
           </View>

@@ -8,14 +8,14 @@ import { deleteMediaWrite, photoMediaWrite, textMediaWrite } from '@/media/write
 import { isServerId } from '@/places/queries';
 import { useQueuedWrites } from '@/sync/hooks/useQueue';
 
-/** One request serves every kind, however many components call this. */
-export function usePlaceMediaQuery(placeId: string) {
-  return useQuery({ ...getPlaceMediaQuery(placeId), enabled: isServerId(placeId) });
-}
-
 /** Returns the place's media of one kind, the newest first, and the member's unsent items. */
 export function useMediaList(placeId: string, kind: MediaKind) {
-  const query = usePlaceMediaQuery(placeId);
+  // The place screen refreshes this query once, for all of its sections.
+  const query = useQuery({
+    ...getPlaceMediaQuery(placeId),
+    enabled: isServerId(placeId),
+    refetchOnMount: false,
+  });
   const firstPage = query.data?.[`${kind}s`];
   const firstCursor = firstPage?.nextCursor ?? null;
   const [hasRequestedMore, setHasRequestedMore] = useState(false);

@@ -6,6 +6,7 @@ import { useMediaList } from '@/media/hooks/useMediaList';
 import { HeaderPicture } from '@/place-detail/components/HeaderPicture';
 import { PlaceLinks } from '@/place-detail/components/PlaceLinks';
 import { PlaceSections } from '@/place-detail/components/PlaceSections';
+import { StatusBarScrim } from '@/place-detail/components/StatusBarScrim';
 import { TitleBlock } from '@/place-detail/components/TitleBlock';
 import { TopBar } from '@/place-detail/components/TopBar';
 import { detailStyles, useHeaderSize } from '@/place-detail/layout';
@@ -70,7 +71,7 @@ export function PlaceContent({ view, onRefresh }: PlaceContentProps) {
         ListHeaderComponent={header}
         ListFooterComponent={footer}
         hasNextPage={query.hasNextPage}
-        isFetchingNextPage={query.isFetching}
+        isFetchingNextPage={query.isFetchingNextPage}
         isFetchNextPageError={query.isFetchNextPageError}
         onLoadMore={query.fetchNextPage}
         onRefresh={onRefresh}
@@ -82,6 +83,7 @@ export function PlaceContent({ view, onRefresh }: PlaceContentProps) {
           paddingBottom: insets.bottom + spacing.xl,
         }}
       />
+      {!isCollapsed && photos.items.length > 0 && <StatusBarScrim />}
       <TopBar place={place} isCollapsed={isCollapsed} />
     </View>
   );

@@ -15,6 +15,7 @@ export function PlaceLinks({ view }: { view: LoadedPlaceView }) {
   const [isReportOpen, setIsReportOpen] = useState(false);
   const { id, countryCode, countryName } = view.place;
   const detail = view.status === 'data' ? view.place : undefined;
+  const editedAt = detail && detail.version > 1 ? detail.updatedAt : undefined;
   const origin = detail?.source
     ? t('source', { source: joinDetails([detail.source, detail.license]) })
     : detail && t('addedBySailor');
@@ -31,7 +32,7 @@ export function PlaceLinks({ view }: { view: LoadedPlaceView }) {
         <ListRow
           icon="history"
           title={t('history')}
-          subtitle={detail && t('updated', { age: formatRelativeTime(detail.updatedAt) })}
+          subtitle={editedAt && t('edited', { age: formatRelativeTime(editedAt) })}
           onPress={() => router.push(`/places/${id}/history`)}
         />
         <ListRow
@@ -41,7 +42,9 @@ export function PlaceLinks({ view }: { view: LoadedPlaceView }) {
         />
       </ListGroup>
       <Text variant="caption" color="textSecondary" align="center">
-        {[origin, t('chart:attribution.chart'), t('disclaimer')].filter(Boolean).join('\n')}
+        {[origin, t('chartSource', { source: t('chart:attribution.chart') }), t('disclaimer')]
+          .filter(Boolean)
+          .join('\n')}
       </Text>
       <ReportSheet
         targetType="place"

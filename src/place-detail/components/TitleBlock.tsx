@@ -37,23 +37,24 @@ export function TitleBlock({ place }: { place: PlaceSummary }) {
         <Text role="heading" variant="title" selectable>
           {place.name}
         </Text>
-        <Text variant="detail" color="textSecondary">
-          {`${getFactLabel(place.type)} · `}
+        <View style={styles.summary}>
+          <Text variant="detail" color="textSecondary">
+            {`${getFactLabel(place.type)} · `}
+          </Text>
           {place.countryName ? (
-            <>
-              <Text
-                role="link"
-                variant="label"
-                color="accent"
-                onPress={() => router.push(`/guides/${place.countryCode}`)}
-              >
+            <Touchable
+              role="link"
+              hitSlop={spacing.md}
+              onPress={() => router.push(`/guides/${place.countryCode}`)}
+              style={styles.country}
+            >
+              <Text variant="label" color="accent">
                 {place.countryName}
               </Text>
-              {' · '}
-            </>
+            </Touchable>
           ) : null}
           <RatingSummary average={place.averageRating} reviewCount={place.reviewCount} isLong />
-        </Text>
+        </View>
         <Touchable
           aria-label={t('copyCoordinates', { coordinates })}
           onPress={() => void copyCoordinates(place)}
@@ -80,6 +81,8 @@ export function TitleBlock({ place }: { place: PlaceSummary }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   surface: { paddingVertical: spacing.lg, backgroundColor: colors.surface },
   content: { gap: 2 },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 2 },
+  country: { flexShrink: 1, marginRight: spacing.md },
   coordinates: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { openAsMember } from '@/auth/guard';
 import type { PlaceSummary } from '@/places/types';
+import { ListStatus } from '@/reviews/components/ListStatus';
 import type { PlaceReviews } from '@/reviews/hooks/usePlaceReviews';
-import { Banner, Button, Card, ContentState, RatingSummary, Text } from '@/ui';
+import { Banner, Button, Card, RatingSummary } from '@/ui';
 
 interface ReviewsHeadingProps {
   place: PlaceSummary;
@@ -15,7 +16,6 @@ export function ReviewsHeading({ place, reviews }: ReviewsHeadingProps) {
   const { t } = useTranslation('reviews');
   const { status, rows, query, viewerReview, unsentReview, isViewerReviewHidden } = reviews;
   const hasOwnReview = Boolean(viewerReview ?? unsentReview) || isViewerReviewHidden;
-  const loadedStatus = rows.length === 0 ? 'empty' : 'content';
   return (
     <Card
       title={t('title')}
@@ -25,16 +25,12 @@ export function ReviewsHeading({ place, reviews }: ReviewsHeadingProps) {
         )
       }
     >
-      <ContentState
-        isCompact
-        status={status === 'data' ? loadedStatus : status}
+      <ListStatus
+        status={status}
+        isEmpty={rows.length === 0}
+        emptyMessage={t('empty')}
         offlineMessage={t('notStored')}
         onRetry={query.refetch}
-        empty={
-          <Text variant="detail" color="textSecondary">
-            {t('empty')}
-          </Text>
-        }
       />
       {isViewerReviewHidden && <Banner tone="caution" message={t('hidden')} />}
       <Button

@@ -43,7 +43,12 @@ function combineReviews(pages: ReviewPage[], entries: QueueEntry<ReviewPayload>[
 
 /** Returns the place's reviews with the member's queued writes applied. */
 export function usePlaceReviews(placeId: string) {
-  const query = useInfiniteQuery({ ...getReviewsQuery(placeId), enabled: isServerId(placeId) });
+  // The place screen refreshes this query when it opens.
+  const query = useInfiniteQuery({
+    ...getReviewsQuery(placeId),
+    enabled: isServerId(placeId),
+    refetchOnMount: false,
+  });
   const entries = useQueuedWrites(reviewWrite);
   const pages = query.data?.pages;
   const combined = useMemo(
