@@ -1,5 +1,5 @@
 import type { Camera, Viewport } from '@/chart';
-import type { Position } from '@/geo';
+import type { Bounds, Position } from '@/geo';
 
 export const WESTERN_MEDITERRANEAN: Camera = { lat: 39.5, lon: 6.5, zoom: 5 };
 
@@ -30,4 +30,12 @@ export function getUncoveredCenter(
   const northing = Math.asinh(Math.tan((lat * Math.PI) / 180));
   const shiftedNorthing = northing + ((bottom - top) / 2) * radiansPerPixel;
   return { lat: (Math.atan(Math.sinh(shiftedNorthing)) * 180) / Math.PI, lon };
+}
+
+/** Parses "west,south,east,north". Returns null unless it is a box on the globe. */
+export function parseBounds(text: string): Bounds | null {
+  const [west, south, east, north] = text.split(',').map(Number.parseFloat);
+  const hasLongitudes = -180 <= west && west < east && east <= 180;
+  const hasLatitudes = -90 <= south && south < north && north <= 90;
+  return hasLongitudes && hasLatitudes ? { west, south, east, north } : null;
 }

@@ -21,13 +21,12 @@ function waitForFix(onFix: (position: NonNullable<typeof boatState.position>) =>
 }
 
 /** Asks for the permission, and centres the boat on request and on a map that was never moved. */
-export function useBoatLocator(showPosition: ShowPosition, hasSelection: boolean) {
+export function useBoatLocator(showPosition: ShowPosition) {
   const status = useLocationStatus();
   const [request, setRequest] = useState<'firstFix' | 'user' | null>(() =>
     isDefaultCamera(getLastCamera()) ? 'firstFix' : null,
   );
   const [isProblemDismissed, setIsProblemDismissed] = useState(false);
-  if (request === 'firstFix' && hasSelection) setRequest(null);
 
   useEffect(() => {
     if (status === 'undetermined') void requestLocationPermission();
@@ -50,6 +49,7 @@ export function useBoatLocator(showPosition: ShowPosition, hasSelection: boolean
   const hasProblem = status === 'denied' || status === 'unavailable';
   return {
     locateBoat,
+    cancelLocating: () => setRequest(null),
     isAwaitingFix: request !== null && status === 'granted',
     problem: hasProblem && !isProblemDismissed ? status : null,
     dismissProblem: () => setIsProblemDismissed(true),

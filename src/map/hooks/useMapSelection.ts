@@ -51,5 +51,5 @@ export function useMapSelection(showPosition: ShowPosition) {
     showPosition(target, PLACE_ZOOM);
   }, [selection, target, showPosition]);
 
-  return { place, position: selection?.position, hasSelection: selection !== null, setSelection };
+  return { place, position: selection?.position, setSelection };
 }

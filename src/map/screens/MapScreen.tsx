@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { parseBounds } from '@/map/camera';
 import { FloatingCard } from '@/map/components/FloatingCard';
 import { LocationNotice } from '@/map/components/LocationNotice';
 import { MapControls } from '@/map/components/MapControls';
@@ -10,12 +11,13 @@ import { PlacePreview } from '@/map/components/PlacePreview';
 import { PlacesChart } from '@/map/components/PlacesChart';
 import { PlacesNotice } from '@/map/components/PlacesNotice';
 import { PositionPreview } from '@/map/components/PositionPreview';
+import { useAddedPlace } from '@/map/hooks/useAddedPlace';
 import { useBoatLocator } from '@/map/hooks/useBoatLocator';
 import { useHardwareBack } from '@/map/hooks/useHardwareBack';
 import { useMapCamera } from '@/map/hooks/useMapCamera';
 import { useMapLayout } from '@/map/hooks/useMapLayout';
 import { type Selection, useMapSelection } from '@/map/hooks/useMapSelection';
-import { usePlaceRequests } from '@/map/hooks/usePlaceRequests';
+import { useRouteParameter } from '@/map/hooks/useRouteParameter';
 import { openAddPlace } from '@/map/navigation';
 import { useMapStyle } from '@/map/store';
 import { NearbySheet } from '@/nearby/components/NearbySheet';
@@ -29,8 +31,8 @@ export function MapScreen() {
   const places = useFilteredPlaces();
   const mapStyle = useMapStyle();
   const { chartRef, initialCamera, area, showPosition, recordViewport } = useMapCamera();
-  const { place, position, hasSelection, setSelection } = useMapSelection(showPosition);
-  const locator = useBoatLocator(showPosition, hasSelection);
+  const { place, position, setSelection } = useMapSelection(showPosition);
+  const locator = useBoatLocator(showPosition);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [isNearbyExpanded, setIsNearbyExpanded] = useState(false);
 
@@ -41,6 +43,7 @@ export function MapScreen() {
   );
 
   function changeSelection(selection: Selection | null): void {
+    locator.cancelLocating();
     setIsNearbyExpanded(false);
     setSelection(selection);
   }
@@ -56,7 +59,20 @@ export function MapScreen() {
     else setSelection(null);
   }
 
-  usePlaceRequests((placeId) => changeSelection({ placeId, shouldCenter: true }));
+  function showPlace(placeId: string): void {
+    changeSelection({ placeId, shouldCenter: true });
+  }
+
+  function showBounds(text: string): void {
+    const bounds = parseBounds(text);
+    if (!bounds) return;
+    changeSelection(null);
+    chartRef.current?.fitBounds(bounds);
+  }
+
+  useRouteParameter('placeId', showPlace);
+  useRouteParameter('bounds', showBounds);
+  useAddedPlace(showPlace);
   useHardwareBack(!isSearchOpen && (hasCard || isNearbyExpanded), dismissPanel);
 
   return (
@@ -102,7 +118,7 @@ export function MapScreen() {
             bottom={insets.bottom}
             isAwaitingFix={locator.isAwaitingFix}
             onLocate={() => {
-              setSelection(null);
+              changeSelection(null);
               locator.locateBoat();
             }}
           />
