@@ -8,7 +8,7 @@ import { FilterButton } from '@/map/components/FilterButton';
 import { SearchResults } from '@/map/components/SearchResults';
 import { useHardwareBack } from '@/map/hooks/useHardwareBack';
 import type { Selection } from '@/map/hooks/useMapSelection';
-import { createThemedStyles, FloatingButton, layoutStyles, SearchField, spacing } from '@/ui';
+import { Button, createThemedStyles, layoutStyles, SearchField, spacing } from '@/ui';
 
 interface MapSearchProps {
   isOpen: boolean;
@@ -18,7 +18,7 @@ interface MapSearchProps {
 
 /** The floating search bar. While it is open, its results cover the map. */
 export function MapSearch({ isOpen, onOpenChange, onSelect }: MapSearchProps) {
-  const { t } = useTranslation('map');
+  const { t } = useTranslation(['map', 'common']);
   const styles = useStyles();
   const paddingTop = useSafeAreaInsets().top + spacing.sm;
   const inputRef = useRef<TextInput>(null);
@@ -54,7 +54,7 @@ export function MapSearch({ isOpen, onOpenChange, onSelect }: MapSearchProps) {
       <View style={[layoutStyles.readableWidth, layoutStyles.row, styles.bar]}>
         <SearchField
           ref={inputRef}
-          isFloating
+          isFloating={!isOpen}
           value={text}
           placeholder={t('search.placeholder')}
           onFocus={() => onOpenChange(true)}
@@ -63,7 +63,12 @@ export function MapSearch({ isOpen, onOpenChange, onSelect }: MapSearchProps) {
           style={layoutStyles.fill}
         />
         {isOpen ? (
-          <FloatingButton icon="close" label={t('search.close')} onPress={closeSearch} />
+          <Button
+            variant="plain"
+            size="small"
+            label={t('common:actions.cancel')}
+            onPress={closeSearch}
+          />
         ) : (
           <FilterButton />
         )}

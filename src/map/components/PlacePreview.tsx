@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ChartThumbnail } from '@/chart';
+import { FavouriteButton } from '@/favourites/components/FavouriteButton';
 import { CourseFromBoat } from '@/map/components/CourseFromBoat';
 import { FactTags, TAG_GAP } from '@/map/components/FactTags';
 import { PhotoThumbnail } from '@/media/components/PhotoThumbnail';
@@ -59,6 +60,9 @@ export function PlacePreview({ place }: { place: PlaceSummary }) {
           <WarningCountTag count={place.warningCount} />
         </View>
       </Touchable>
+      <View style={styles.favourite}>
+        <FavouriteButton place={place} />
+      </View>
     </>
   );
 }

@@ -45,13 +45,7 @@ function PlaceResults({ text, onSelect }: SearchResultsProps) {
   const isOnline = useIsOnline();
   const boat = useBoatPosition();
 
-  if (places.length === 0 && isSearching) {
-    return (
-      <View style={styles.padded}>
-        <SkeletonRows count={3} />
-      </View>
-    );
-  }
+  if (places.length === 0 && isSearching) return <SkeletonRows count={3} />;
   if (places.length === 0) {
     return isComplete ? (
       <SearchMessage name="empty" icon="map-search-outline" text={text} />

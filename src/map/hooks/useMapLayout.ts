@@ -17,20 +17,20 @@ export function useMapLayout(bottomPanel: BottomPanel) {
   // Estimates, which the first layout of each view replaces.
   const [heights, setHeights] = useState({
     screen: useWindowDimensions().height,
-    notices: 0,
     card: 190,
     collapsedNearby: 68,
   });
 
   function setHeight(view: keyof typeof heights, height: number): void {
     // A screen that another one covers can be laid out with no size.
-    if (height === 0 && view !== 'notices') return;
+    if (height === 0) return;
     setHeights((current) => (current[view] === height ? current : { ...current, [view]: height }));
   }
 
   const expandedNearby = Math.min(heights.screen * NEARBY_HEIGHT_FRACTION, NEARBY_MAX_HEIGHT);
   const panelHeights = { ...heights, expandedNearby: Math.round(expandedNearby) };
-  const top = searchBarBottom + heights.notices;
+  // A selected pin also stays clear of the offline indicator.
+  const top = searchBarBottom + (bottomPanel === 'card' ? sizes.touchTarget : 0);
   const bottom = panelHeights[bottomPanel];
   const hasRoomForControls =
     bottomPanel !== 'expandedNearby' && heights.screen - top - bottom >= CONTROLS_HEIGHT;

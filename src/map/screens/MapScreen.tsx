@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { parseBounds } from '@/map/camera';
+import { CenterMarker } from '@/map/components/CenterMarker';
 import { FloatingCard } from '@/map/components/FloatingCard';
 import { LocationNotice } from '@/map/components/LocationNotice';
 import { MapControls } from '@/map/components/MapControls';
@@ -96,10 +97,7 @@ export function MapScreen() {
           onMapPress={dismissPanel}
           onLongPress={openAddPlace}
         />
-        <View
-          style={[layoutStyles.readableWidth, styles.notices, { top: searchBarBottom }]}
-          onLayout={({ nativeEvent }) => setHeight('notices', nativeEvent.layout.height)}
-        >
+        <View style={[layoutStyles.readableWidth, styles.notices, { top: searchBarBottom }]}>
           <SyncIndicator />
           {!hasCard && !isNearbyExpanded && (
             <>
@@ -112,6 +110,7 @@ export function MapScreen() {
             </>
           )}
         </View>
+        {isNearbyExpanded && <CenterMarker area={area} insets={insets} />}
         {hasRoomForControls && (
           <MapControls
             area={area}

@@ -14,7 +14,7 @@ interface NearbyHeaderProps {
 
 export function NearbyHeader({ nearby, isExpanded, onPress }: NearbyHeaderProps) {
   const { t } = useTranslation('nearby');
-  const { origin, places, status } = nearby;
+  const { origin, places, isBeyondRadius, status } = nearby;
   const closestPlace = places.at(0);
   const peekText = closestPlace
     ? t('peek.closest', {
@@ -33,7 +33,7 @@ export function NearbyHeader({ nearby, isExpanded, onPress }: NearbyHeaderProps)
           </Text>
         </View>
         {isExpanded ? (
-          closestPlace && <SunsetLabel place={closestPlace} />
+          closestPlace && !isBeyondRadius && <SunsetLabel place={closestPlace} />
         ) : (
           <Text variant="detail" color="textSecondary" align="right" isTabular style={styles.peek}>
             {peekText}

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Position } from '@/geo';
 import { NearbySummary } from '@/nearby/components/NearbySummary';
@@ -66,7 +66,7 @@ export function NearbyList({ nearby, onAddPlace }: NearbyListProps) {
 
   if (places.length === 0) {
     return (
-      <View style={styles.state}>
+      <ScrollView>
         <ContentState
           isCompact
           status={status === 'stored' ? 'empty' : status}
@@ -75,7 +75,7 @@ export function NearbyList({ nearby, onAddPlace }: NearbyListProps) {
           offlineMessage={t('offline')}
           onRetry={syncPlaceIndex}
         />
-      </View>
+      </ScrollView>
     );
   }
   return (

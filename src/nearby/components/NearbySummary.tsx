@@ -38,7 +38,7 @@ export function NearbySummary({ nearby, order, isFiltered }: NearbySummaryProps)
 
   return (
     <View style={styles.summary}>
-      {order === 'tonight' && <TonightSummary place={places[0]} />}
+      {order === 'tonight' && !isBeyondRadius && <TonightSummary place={places[0]} />}
       {sentences.length > 0 && (
         <Text variant="detail" color="textSecondary">
           {sentences.join(' ')}
