@@ -61,7 +61,7 @@ const SATELLITE: ChartPalette = {
   blank: '#111C24',
   water: '#1D4277',
   depthBands: {},
-  land: '#4C5E3C',
+  land: '#566343',
   coastShade: 'rgba(240, 230, 190, 0.045)',
   shoreline: 'rgba(240, 238, 215, 0.6)',
   border: 'rgba(255, 255, 255, 0.55)',

@@ -1,4 +1,4 @@
-/** Pins as parallel arrays, whose JSON is a third of the size of objects and parses faster. */
+/** Pins as parallel arrays, whose JSON is smaller than that of objects and parses faster. */
 import type { ChartPin, PinColumns, PinType } from '@/map-page/protocol';
 
 export const PIN_TYPES: readonly PinType[] = ['anchorage', 'marina', 'port'];
@@ -26,8 +26,8 @@ export function encodePins(pins: readonly ChartPin[]): PinColumns {
   };
 }
 
-export function getTypeIndex(columns: PinColumns, index: number): number {
-  return columns.flags[index] & TYPE_MASK;
+export function getPinType(columns: PinColumns, index: number): PinType {
+  return PIN_TYPES[columns.flags[index] & TYPE_MASK];
 }
 
 export function decodePin(columns: PinColumns, index: number): Required<ChartPin> {
@@ -37,7 +37,7 @@ export function decodePin(columns: PinColumns, index: number): Required<ChartPin
     lat: columns.lats[index] / UNITS_PER_DEGREE,
     lon: columns.lons[index] / UNITS_PER_DEGREE,
     popularity: columns.popularities[index],
-    type: PIN_TYPES[getTypeIndex(columns, index)],
+    type: getPinType(columns, index),
     hasWarning: (columns.flags[index] & WARNING_FLAG) !== 0,
     isPending: (columns.flags[index] & PENDING_FLAG) !== 0,
   };

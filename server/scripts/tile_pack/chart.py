@@ -9,6 +9,7 @@ from typing import Any, NamedTuple
 import mapbox_vector_tile
 import numpy as np
 import shapely
+from numpy.typing import NDArray
 from shapely.geometry.base import BaseGeometry
 
 from tile_pack.depth import load_depth_bands
@@ -122,7 +123,7 @@ def encode_tile(groups: list[FeatureGroup], labels: list[tuple[int, Label]], til
 def generate_tiles(
     groups: list[FeatureGroup],
     labels: list[tuple[int, Label]],
-    label_positions: np.ndarray,
+    label_positions: NDArray[np.float64],
     tile: Tile,
 ) -> Iterator[tuple[Tile, bytes]]:
     """Yield `tile` and its descendants, each clipped from the geometry of its parent."""

@@ -39,7 +39,7 @@ function ThumbnailTile({ id, frame }: { id: TileId; frame: Frame }): ReactElemen
   const rectangle = { x: left, y: top, width: right - left, height: bottom - top };
   const strokes = getCoastStrokes(frame.height < HEADER_MIN_HEIGHT ? 8 : frame.zoom);
   return (
-    <G testID="thumbnail-tile">
+    <G>
       <Defs>
         <ClipPath id={`${clipId}-tile`}>
           <Rect {...rectangle} />

@@ -106,7 +106,6 @@ export class CameraController {
     const zoom = Math.max(this.map.getMinZoom(), Math.min(requestedZoom, this.map.getMaxZoom()));
     const shift = point(right - left, bottom - top).divideBy(2);
     const center = this.map.unproject(this.map.project(toLatLng(position), zoom).add(shift), zoom);
-    this.map.stop();
     this.isMovingToTarget = true;
     this.map.setView(center, zoom);
   }

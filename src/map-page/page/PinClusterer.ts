@@ -2,8 +2,8 @@ import { type Bounds as PixelBounds, bounds as pixelBounds, CRS } from 'leaflet'
 import Supercluster, { type PointFeature } from 'supercluster';
 
 import type { Position } from '@/geo/position';
-import { decodePin, getTypeIndex, PIN_TYPES, UNITS_PER_DEGREE } from '@/map-page/pinColumns';
-import { type ChartPin, CHART_MAX_ZOOM, type PinColumns } from '@/map-page/protocol';
+import { decodePin, getPinType, PIN_TYPES, UNITS_PER_DEGREE } from '@/map-page/pinColumns';
+import { type ChartPin, type PinType, CHART_MAX_ZOOM, type PinColumns } from '@/map-page/protocol';
 import { TILE_SIZE } from '@/map-page/tileGrid';
 
 /**
@@ -14,18 +14,23 @@ const STABLE_MARGIN_PX = 300;
 /** The window is larger still, so that a short pan reuses it. */
 const WINDOW_MARGIN_PX = STABLE_MARGIN_PX + 300;
 
-type PointProperties = { index: number };
-/** `typeCounts` follows PIN_TYPES. */
-type ClusterProperties = { typeCounts: number[] };
+type TypeCounts = Record<PinType, number>;
+/** A point has its own counts, which saves supercluster an allocation for each merge. */
+type PointProperties = TypeCounts & { index: number };
 
-export type PinCluster = Position & ClusterProperties & { count: number; listPins(): ChartPin[] };
+export type PinCluster = Position & {
+  count: number;
+  /** In the order of PIN_TYPES. */
+  typeCounts: number[];
+  listPins(): ChartPin[];
+};
 
 export type ClusteredView = { pins: ChartPin[]; clusters: PinCluster[] };
 
 type ClusteredWindow = {
   zoom: number;
   bounds: PixelBounds;
-  tree: Supercluster<PointProperties, ClusterProperties>;
+  tree: Supercluster<PointProperties, TypeCounts>;
 };
 
 export function padPixelBounds(bounds: PixelBounds, margin: number): PixelBounds {
@@ -39,6 +44,12 @@ function unprojectBounds(bounds: PixelBounds, zoom: number): [number, number, nu
   const southWest = CRS.EPSG3857.pointToLatLng(bounds.getBottomLeft(), zoom);
   const northEast = CRS.EPSG3857.pointToLatLng(bounds.getTopRight(), zoom);
   return [southWest.lng, southWest.lat, northEast.lng, northEast.lat];
+}
+
+function createPointProperties(type: PinType, index: number): PointProperties {
+  const properties = { index, anchorage: 0, marina: 0, port: 0 };
+  properties[type] = 1;
+  return properties;
 }
 
 function getClusterRadius(zoom: number): number {
@@ -63,12 +74,13 @@ export class PinClusterer {
     const { tree } = this.window;
     const result: ClusteredView = { pins: [], clusters: [] };
     for (const { geometry, properties } of tree.getClusters(unprojectBounds(view, zoom), zoom)) {
-      if ('index' in properties) {
+      if (!('cluster' in properties)) {
         result.pins.push(decodePin(this.columns, properties.index));
         continue;
       }
       const [lon, lat] = geometry.coordinates;
-      const { point_count: count, typeCounts, cluster_id: clusterId } = properties;
+      const { point_count: count, cluster_id: clusterId } = properties;
+      const typeCounts = PIN_TYPES.map((type) => properties[type]);
       const listPins = () =>
         tree
           .getLeaves(clusterId, Infinity)
@@ -93,7 +105,7 @@ export class PinClusterer {
     indexes.sort((first, second) => popularities[second] - popularities[first]);
     return indexes.map((index) => ({
       type: 'Feature',
-      properties: { index },
+      properties: createPointProperties(getPinType(this.columns, index), index),
       geometry: {
         type: 'Point',
         coordinates: [lons[index] / UNITS_PER_DEGREE, lats[index] / UNITS_PER_DEGREE],
@@ -102,19 +114,16 @@ export class PinClusterer {
   }
 
   private clusterWindow(bounds: PixelBounds, zoom: number): ClusteredWindow {
-    const tree = new Supercluster<PointProperties, ClusterProperties>({
+    const tree = new Supercluster<PointProperties, TypeCounts>({
       // Merging the clusters of the next zoom spaces the result more evenly than a single pass.
       minZoom: zoom,
       maxZoom: zoom + 1,
       extent: TILE_SIZE,
       radius: getClusterRadius(zoom),
-      map: ({ index }) => {
-        const typeCounts = PIN_TYPES.map(() => 0);
-        typeCounts[getTypeIndex(this.columns, index)] = 1;
-        return { typeCounts };
-      },
-      reduce: (total, { typeCounts }) => {
-        total.typeCounts = total.typeCounts.map((count, index) => count + typeCounts[index]);
+      reduce: (total, counts) => {
+        total.anchorage += counts.anchorage;
+        total.marina += counts.marina;
+        total.port += counts.port;
       },
     });
     return { zoom, bounds, tree: tree.load(this.listPoints(bounds, zoom)) };

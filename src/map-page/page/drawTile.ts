@@ -71,6 +71,11 @@ function drawImage(context: Context, { id, content }: LoadedImage, address: Tile
   context.drawImage(content, left, top, width, height, x, y, width * scale, height * scale);
 }
 
+/** Close up, the pixels of the land picture are blotches that could be taken for terrain. */
+function getLandImageOpacity(zoom: number): number {
+  return Math.max(0.3, Math.min(1, 1 - 0.25 * (zoom - 8)));
+}
+
 function drawBorders(context: Context, lines: Shape[], transform: Transform, color: string): void {
   const path = new Path2D();
   transformShapes(lines, transform, CANVAS_BOX).forEach((line) => traceLine(path, line));
@@ -107,7 +112,9 @@ export function drawTile(
   context.fill(landPath, 'evenodd');
 
   context.globalCompositeOperation = 'source-atop';
+  context.globalAlpha = getLandImageOpacity(address.zoom);
   if (land) drawImage(context, land, address);
+  context.globalAlpha = 1;
   strokes.shades.forEach((width) => strokePath(context, landPath, palette.coastShade, width));
   if (address.zoom <= BORDER_MAX_ZOOM) {
     drawBorders(context, chart.content.borders, transform, palette.border);
