@@ -78,6 +78,7 @@ export const PIN_COLORS = {
   anchorage: light.anchorage,
   marina: light.marina,
   port: light.port,
+  neutral: light.textPrimary,
   warningBadge: light.warning,
   pendingBadge: light.caution,
   clusterText: light.textPrimary,

@@ -34,7 +34,8 @@ export type PinColumns = {
   flags: number[];
 };
 
-export type DraggablePin = Position & { type: PinType };
+/** Without `type`, the pin is neutral: it marks a position that is not a place. */
+export type DraggablePin = Position & { type?: PinType };
 
 export type Boat = Position & {
   accuracyM: number | null;

@@ -129,6 +129,8 @@ export class LabelLayer {
       const box = createBox(origin.add([offset.x, offset.y]), 2 * radius, 2 * radius);
       markerBoxes.push(box);
       if (pin && zoom >= PLACE_NAME_MIN_ZOOM) {
+        // A name without its pin would seem to label open water.
+        if (!intersectsBox(box, view)) continue;
         placeCandidates.push({ text: pin.name, kind: 'place', origin, offset, gap: radius + 3 });
       } else {
         unnamedMarkerBoxes.push(box);

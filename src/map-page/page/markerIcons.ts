@@ -1,5 +1,5 @@
 /** The DOM of the markers. Each icon is centred on its position; `markers.css` has the shapes. */
-import { mdiAnchor, mdiClockOutline, mdiLighthouse, mdiSailBoat } from '@mdi/js';
+import { mdiAnchor, mdiClockOutline, mdiCrosshairsGps, mdiLighthouse, mdiSailBoat } from '@mdi/js';
 import { type DivIcon, divIcon } from 'leaflet';
 
 import { PIN_TYPES } from '@/map-page/pinColumns';
@@ -10,19 +10,22 @@ const TOUCH_TARGET_SIZE = 48;
 /** The distance from the tip of a selected pin's tail to the centre of its disc. */
 export const RAISED_PIN_OFFSET = 31;
 
-const SYMBOL_PATHS: Record<PinType, string> = {
+const SYMBOL_PATHS: Record<PinType | 'neutral', string> = {
+  neutral: mdiCrosshairsGps,
   anchorage: mdiAnchor,
   marina: mdiSailBoat,
   port: mdiLighthouse,
 };
 
-type PinLook = Pick<ChartPin, 'type' | 'hasWarning' | 'isPending'>;
+type PinLook = Partial<Pick<ChartPin, 'type' | 'hasWarning' | 'isPending'>>;
 
 function renderSymbol(path: string): string {
   return `<svg viewBox="0 0 24 24" aria-hidden="true"><path d="${path}"/></svg>`;
 }
 
-function renderDisc({ type, hasWarning, isPending }: PinLook): string {
+function renderDisc(pin: PinLook): string {
+  const { hasWarning, isPending } = pin;
+  const type = pin.type ?? 'neutral';
   const warningBadge = hasWarning ? '<span class="badge warning" aria-hidden="true">!</span>' : '';
   const pendingBadge = isPending
     ? `<span class="badge queued">${renderSymbol(mdiClockOutline)}</span>`

@@ -47,6 +47,10 @@
   --typeColor: var(--port);
 }
 
+.disc.neutral {
+  --typeColor: var(--neutral);
+}
+
 .disc.pending {
   background: #fff;
   outline: 1.5px dashed var(--typeColor);
