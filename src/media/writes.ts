@@ -1,17 +1,16 @@
 import { z } from 'zod';
 
 import { backgroundApi, unwrap, withIdempotencyKey } from '@/api/client';
-import { queryClient } from '@/api/queryClient';
 import { uploadPhoto } from '@/api/upload';
 import { i18n } from '@/i18n';
 import { joinDetails } from '@/i18n/format';
 import { mediaValuesSchema } from '@/media/mediaForm';
 import { updateCachedMedia } from '@/media/queries';
 import { type Media, MEDIA_KINDS, type MediaKind } from '@/media/types';
-import { getPlaceQueryKey } from '@/places/queries';
 import { getAdapters } from '@/platform/adapters';
-import { getQueuedWrites } from '@/sync/hooks/useQueue';
+import { refreshPlace } from '@/reviews/refreshPlace';
 import { defineWrite, type WriteDefinition } from '@/sync/definitions';
+import { getQueuedWrites } from '@/sync/hooks/useQueue';
 import type { IconName } from '@/ui';
 
 const MAX_UPLOAD_RETRIES = 3;
@@ -25,10 +24,6 @@ const placeFields = { placeId: z.string(), placeName: z.string() };
 const mediaPayloadSchema = mediaValuesSchema.extend(placeFields);
 
 export type MediaPayload = z.infer<typeof mediaPayloadSchema>;
-
-function refreshPlace(placeId: string): void {
-  void queryClient.invalidateQueries({ queryKey: getPlaceQueryKey(placeId) });
-}
 
 const mediaWriteBase: Omit<WriteDefinition<MediaPayload, Media>, 'kind'> = {
   payloadSchema: mediaPayloadSchema,

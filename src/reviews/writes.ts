@@ -1,11 +1,10 @@
 import { z } from 'zod';
 
 import { backgroundApi, unwrap, withIdempotencyKey } from '@/api/client';
-import { queryClient } from '@/api/queryClient';
 import { i18n } from '@/i18n';
 import { joinDetails } from '@/i18n/format';
-import { getPlaceQueryKey } from '@/places/queries';
 import { type Review, type ReviewPage, updateCachedReviews } from '@/reviews/queries';
+import { refreshPlace } from '@/reviews/refreshPlace';
 import { defineWrite } from '@/sync/definitions';
 
 const placeFields = { placeId: z.string(), placeName: z.string() };
@@ -76,7 +75,7 @@ export const reviewWrite = defineWrite({
     if (payload.action === 'delete') {
       updateCachedReviews(placeId, (page) => removeFromPage(page, payload.reviewId));
     }
-    void queryClient.invalidateQueries({ queryKey: getPlaceQueryKey(placeId) });
+    refreshPlace(placeId);
   },
   describe: (payload) => ({
     icon: payload.action === 'upsert' ? 'star-outline' : 'trash-can-outline',

@@ -1,11 +1,13 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { queryClient } from '@/api/queryClient';
 import { formatAnswerLines } from '@/media/warningText';
 
 import { MEMBER, OTHER_MEMBER } from '../../dev/memory-server/accounts';
 import { createMedia, getPlaceMedia, media } from '../../dev/memory-server/routes/media';
 import { pressButton } from '../support/contributions';
 import { goOffline, goOnline, overrideRoute, sentRequests } from '../support/network';
+import { storePlaceIndex } from '../support/places';
 import { advanceTime, renderApp } from '../support/render';
 
 const DAY_MS = 86_400_000;
@@ -65,6 +67,17 @@ test('a warning under review is announced by category', async () => {
   await renderApp('/places/1');
 
   expect(await screen.findByText(/prohibition warning here is under review/)).toBeOnTheScreen();
+});
+
+test('a stored list with fewer warnings than the index says that it is incomplete', async () => {
+  await renderApp('/places/1');
+  await screen.findByText(/Share a tip/);
+  await storePlaceIndex();
+  goOffline();
+
+  await act(async () => void queryClient.invalidateQueries());
+
+  expect(await screen.findByText(/does not include every warning/)).toBeOnTheScreen();
 });
 
 test('of two answers given offline, only the later is sent', async () => {

@@ -84,6 +84,21 @@ test('shared text has the name and both coordinate formats', async () => {
   ]);
 });
 
+test('the share menu exports the place as GPX', async () => {
+  await renderApp('/places/1');
+
+  await chooseMenuAction('Share', 'Export as GPX');
+
+  expect(fakeAdapters.shareFile.mock.calls[0][0].content).toContain('<name>Abelike Bay</name>');
+});
+
+test('opening a place counts one view', async () => {
+  await renderApp('/places/1');
+  await advanceTime(1_000);
+
+  expect(sentRequests.filter(({ path }) => path === '/places/1/views')).toHaveLength(1);
+});
+
 test('an imported place names its source and is marked unconfirmed', async () => {
   await openNewPlace({ isConfirmed: false, source: 'GeoNames', license: 'CC BY 4.0' });
 

@@ -2,11 +2,12 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { reviewWrite } from '@/reviews/writes';
 import { enqueueWrite } from '@/sync/actions';
+import { getOwnEntries } from '@/sync/entries';
 
 import { MEMBER, OTHER_MEMBER } from '../../dev/memory-server/accounts';
 import { createErrorResponse } from '../../dev/memory-server/errors';
 import { createReview, reviews } from '../../dev/memory-server/routes/reviews';
-import { chooseMenuAction } from '../support/contributions';
+import { chooseMenuAction, pressButton } from '../support/contributions';
 import { goOffline, goOnline, overrideRoute, sentRequests } from '../support/network';
 import { advanceTime, renderApp } from '../support/render';
 
@@ -49,16 +50,19 @@ test('the author deletes a review from its menu', async () => {
   expect(reviews).toHaveLength(0);
 });
 
-test('a queued review that the server rejects is kept with its reason', async () => {
+test('a queued review that the server rejects is kept, and a later favourite is sent', async () => {
   overrideRoute('POST /places/1/reviews', () => createErrorResponse(404, 'place_not_found'));
   await renderApp('/places/1', { user: MEMBER });
   goOffline();
   await enqueueReview();
+  await pressButton('Save to favourites');
 
   goOnline();
 
   expect(await screen.findByText('This place is no longer on the map.')).toBeOnTheScreen();
   expect(screen.getByText(TEXT)).toBeOnTheScreen();
+  await advanceTime(1_000);
+  expect(getOwnEntries().map(({ kind }) => kind)).toEqual(['review']);
 });
 
 test('a new review waits for the deletion that was queued before it', async () => {

@@ -3,7 +3,7 @@
 from collections import defaultdict
 from collections.abc import Sequence
 
-from sqlalchemy import Text, column, true, values
+from sqlalchemy import ARRAY, Text, literal, true
 from sqlalchemy.orm import aliased
 from sqlmodel import Session, col, func, or_, select
 from sqlmodel.sql.expression import SelectOfScalar
@@ -78,7 +78,7 @@ def load_media_pages(
     cursor: str | None = None,
 ) -> dict[tuple[int, MediaKind], MediaPage]:
     """Return the page after `cursor` for each pair of a place id and a kind."""
-    kind_rows = values(column("kind", Text), name="kinds").data([(kind,) for kind in kinds])
+    kind_rows = func.unnest(literal(list(kinds), ARRAY(Text))).table_valued("kind").render_derived()
     page_rows = limit_to_page(
         select_visible_media(viewer).where(
             Media.place_id == Place.id, Media.kind == kind_rows.c.kind

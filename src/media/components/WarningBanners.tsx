@@ -5,6 +5,7 @@ import { joinDetails } from '@/i18n/format';
 import { UnderReviewNotices } from '@/media/components/UnderReviewNotices';
 import { useMediaList } from '@/media/hooks/useMediaList';
 import { formatAnswerLines, formatWarningHeading, formatWarningTitle } from '@/media/warningText';
+import { usePlaceSummary } from '@/places/hooks/usePlaceSummary';
 import type { PlaceSummary } from '@/places/types';
 import { Banner, Text } from '@/ui';
 
@@ -12,7 +13,12 @@ const MAX_BANNER_COUNT = 2;
 
 export function WarningBanners({ place }: { place: PlaceSummary }) {
   const { t } = useTranslation('media');
-  const { status, items, unsentEntries, categoriesUnderReview } = useMediaList(place.id, 'warning');
+  const list = useMediaList(place.id, 'warning');
+  const { status, items, unsentEntries, categoriesUnderReview } = list;
+  // The index is synced without opening the place, so it can know of a newer warning.
+  const indexedCount = usePlaceSummary(place.id)?.warningCount ?? 0;
+  const isIncomplete =
+    status === 'data' && list.isStale && !list.hasNextPage && indexedCount > items.length;
   const openWarnings = () => router.push(`/places/${place.id}/warnings`);
   const otherCount = Math.max(items.length, place.warningCount) - MAX_BANNER_COUNT;
 
@@ -31,6 +37,13 @@ export function WarningBanners({ place }: { place: PlaceSummary }) {
   return (
     <>
       {status !== 'data' && renderMissingList(status)}
+      {isIncomplete && (
+        <Banner
+          tone="warning"
+          title={t('warnings.unknownCount', { count: indexedCount })}
+          message={t('warnings.incomplete')}
+        />
+      )}
       {unsentEntries.map(({ id, payload }) => (
         <Banner
           key={id}

@@ -49,6 +49,8 @@ export function useMediaList(placeId: string, kind: MediaKind) {
   return {
     status: isServerId(placeId) ? getQueryView(query).status : ('data' as const),
     fetchedAt: query.dataUpdatedAt,
+    /** True when the list is a stored copy that could not be refreshed. */
+    isStale: query.isRefetchError || query.isPaused,
     items,
     unsentEntries,
     categoriesUnderReview: query.data?.categoriesUnderReview ?? [],

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FavouriteButton } from '@/favourites/components/FavouriteButton';
+import { exportPlaceAsGpx } from '@/favourites/gpxExport';
 import { copyCoordinates, shareCoordinates } from '@/place-detail/sharing';
 import type { PlaceSummary } from '@/places/types';
 import {
@@ -23,7 +25,7 @@ interface TopBarProps {
 
 /** Floating buttons over the header picture, which become a title bar as it scrolls away. */
 export function TopBar({ place, isCollapsed }: TopBarProps) {
-  const { t } = useTranslation(['placeDetail', 'common']);
+  const { t } = useTranslation(['placeDetail', 'common', 'favourites']);
   const insets = useSafeAreaInsets();
   const [isShareMenuOpen, setIsShareMenuOpen] = useState(false);
   const shareButtonProps = {
@@ -35,12 +37,21 @@ export function TopBar({ place, isCollapsed }: TopBarProps) {
   return (
     <View style={styles.bar}>
       {isCollapsed ? (
-        <ScreenHeader title={place.name} trailing={<IconButton {...shareButtonProps} />} />
+        <ScreenHeader
+          title={place.name}
+          trailing={
+            <>
+              <IconButton {...shareButtonProps} />
+              <FavouriteButton place={place} />
+            </>
+          }
+        />
       ) : (
         <View style={[styles.buttons, { paddingTop: insets.top + spacing.xs }]}>
           <FloatingButton icon="chevron-left" label={t('common:actions.back')} onPress={goBack} />
           <View style={layoutStyles.row}>
             <FloatingButton {...shareButtonProps} />
+            <FavouriteButton place={place} variant="floating" />
           </View>
         </View>
       )}
@@ -58,6 +69,11 @@ export function TopBar({ place, isCollapsed }: TopBarProps) {
             icon: 'content-copy',
             label: t('share.copy'),
             onPress: () => void copyCoordinates(place),
+          },
+          {
+            icon: 'download-outline',
+            label: t('favourites:export.place'),
+            onPress: () => void exportPlaceAsGpx(place),
           },
         ]}
       />

@@ -5,6 +5,7 @@ import { PlaceContent } from '@/place-detail/components/PlaceContent';
 import { PlaceFallback } from '@/place-detail/components/PlaceFallback';
 import { useRelatedReads } from '@/place-detail/hooks/useRelatedReads';
 import { usePlace } from '@/places/hooks/usePlace';
+import { useCountPlaceView } from '@/statistics/hooks/useCountPlaceView';
 
 export function PlaceDetailScreen() {
   const { placeId } = useLocalSearchParams<{ placeId: string }>();
@@ -13,6 +14,7 @@ export function PlaceDetailScreen() {
   const currentId = view.place?.id ?? placeId;
   const refetchRelated = useRelatedReads(currentId);
   const refetchAll = () => Promise.all([view.refetch(), refetchRelated()]);
+  useCountPlaceView(view.place?.id);
 
   useFocusEffect(
     useCallback(() => {
