@@ -175,6 +175,43 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("group_id", "user_id", name=op.f("pk_memberships")),
     )
     op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
+    op.create_table(
+        "moderation_actions",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("moderator_id", sa.BigInteger(), nullable=True),
+        sa.Column("action", sa.Text(), nullable=False),
+        sa.Column("target_type", sa.Text(), nullable=False),
+        sa.Column("target_id", sa.BigInteger(), nullable=False),
+        sa.Column("related_id", sa.BigInteger(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.CheckConstraint(
+            "action IN ('auto_hide', 'hide', 'restore', 'dismiss', 'merge', 'revert', 'suspend', 'unsuspend')",
+            name=op.f("ck_moderation_actions_action"),
+        ),
+        sa.CheckConstraint(
+            "target_type IN ('place', 'review', 'media', 'post', 'thread', 'user')",
+            name=op.f("ck_moderation_actions_target_type"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["moderator_id"],
+            ["users.id"],
+            name=op.f("fk_moderation_actions_moderator_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_actions")),
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_created_at_id"),
+        "moderation_actions",
+        ["created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_moderator_id"),
+        "moderation_actions",
+        ["moderator_id"],
+        unique=False,
+    )
     op.create_geospatial_table(
         "places",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -628,6 +665,9 @@ def downgrade() -> None:
         "idx_places_position", table_name="places", postgresql_using="gist", column_name="position"
     )
     op.drop_geospatial_table("places")
+    op.drop_index(op.f("ix_moderation_actions_moderator_id"), table_name="moderation_actions")
+    op.drop_index(op.f("ix_moderation_actions_created_at_id"), table_name="moderation_actions")
+    op.drop_table("moderation_actions")
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_table("memberships")
     op.drop_table("idempotency_records")

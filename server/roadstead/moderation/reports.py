@@ -2,10 +2,10 @@
 
 from datetime import timedelta
 
-from sqlmodel import Session, select
+from sqlmodel import Session, select, update
 
 from roadstead.auth.models import User
-from roadstead.moderation.models import Report, TargetType
+from roadstead.moderation.models import ModerationAction, Report, TargetType
 from roadstead.moderation.targets import lock_target, set_target_hidden
 from roadstead.rate_limits.service import RateLimit, count_attempt
 
@@ -35,6 +35,9 @@ def add_report(
     has_enough_reporters = count_new_reporters([*reports, report]) >= AUTO_HIDE_REPORTER_COUNT
     if has_enough_reporters and target.status != "hidden":
         set_target_hidden(session, target, True, is_under_review=True)
+        session.add(
+            ModerationAction(action="auto_hide", target_type=target_type, target_id=target.id)
+        )
     return report
 
 
@@ -43,3 +46,9 @@ def count_new_reporters(reports: list[Report]) -> int:
     open_ids = {report.user_id for report in reports if report.state == "open"}
     answered_ids = {report.user_id for report in reports if report.state == "resolved"}
     return len(open_ids - answered_ids - {None})
+
+
+def resolve_reports(session: Session, target_type: TargetType, target_id: int) -> int:
+    """Resolve the item's open reports, and return how many there were."""
+    statement = update(Report).filter_by(target_type=target_type, target_id=target_id, state="open")
+    return session.exec(statement.values(state="resolved")).rowcount
