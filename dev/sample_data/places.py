@@ -1,10 +1,12 @@
 """Sample places around Lefkada, Meganisi and the Grenadines. Every fact in them is invented."""
 
+from datetime import timedelta
 from typing import Any
 
 from sqlmodel import Session, col, select
 
 from roadstead.auth.models import User
+from roadstead.columns import get_current_time
 from roadstead.config import Settings
 from roadstead.places.creation import create_place
 from roadstead.places.edits import apply_edit
@@ -50,7 +52,7 @@ def describe(
 SAMPLE_PLACES = [
     describe("Abelike Bay", "anchorage", (38.6685, 20.7915), (5, 12), "sand",
       shelter="SE S SW W NW", amenities="restaurant",
-      notes="Anchor in the inner cove and take a line ashore. A path leads over the hill to Vathi."),
+      notes="Anchor in the inner cove and take a line ashore. A path leads to Vathi."),
     describe("Vathi Marina", "marina", (38.6655, 20.7822), (3, 6), "mud",
       shelter="E SE S SW W NW", services="water electricity showers wifi",
       amenities="grocery restaurant laundry", phone="+44 20 7946 0101", vhf_channel="72",
@@ -87,7 +89,7 @@ SAMPLE_PLACES = [
       amenities="grocery restaurant laundry chandlery", phone="+44 20 7946 0103", vhf_channel="69",
       notes="Call on VHF from the canal and a tender leads you in."),
     describe("Admiralty Bay", "anchorage", (13.0060, -61.2450), (4, 12), "sand",
-      shelter="N NE E SE S", services="fuel water", amenities="grocery restaurant laundry chandlery",
+      shelter="N NE E SE S", services="fuel water", amenities="grocery restaurant laundry",
       vhf_channel="68", notes="Keep the ferry channel clear. A northerly swell makes it roll."),
     describe("Tobago Cays", "anchorage", (12.6320, -61.3540), (2, 6), "sand",
       shelter="W NW", notes="The reef stops the sea but not the wind. Turtles graze here."),
@@ -97,6 +99,13 @@ SAMPLE_PLACES = [
       shelter="W NW N", services="fuel water wifi", amenities="grocery restaurant laundry",
       phone="+44 20 7946 0104", vhf_channel="68", notes="Mind the reef in the middle."),
 ]  # fmt: skip
+
+# (age in days, index of the member, changes), applied to the first place.
+SAMPLE_EDITS: list[tuple[int, int, dict[str, Any]]] = [
+    (95, 3, {"depth_min_m": 4.0, "seabed": "weed"}),
+    (40, 1, {"depth_min_m": 5.0, "seabed": "sand"}),
+    (6, 2, {"amenities": ["grocery", "restaurant"]}),
+]
 
 
 def list_sample_places(session: Session) -> list[Place]:
@@ -113,9 +122,6 @@ def load_samples(session: Session, settings: Settings, members: list[User]) -> N
         create_place(session, fields, members[0 if index == 1 else index % 4].id)
         for index, fields in enumerate(SAMPLE_PLACES)
     ]
-    first_place = places[0]
-    apply_edit(session, first_place, {"depth_min_m": 4.0, "seabed": "weed"}, user_id=members[3].id)
-    apply_edit(session, first_place, {"depth_min_m": 5.0, "seabed": "sand"}, user_id=members[1].id)
-    apply_edit(
-        session, first_place, {"amenities": ["grocery", "restaurant"]}, user_id=members[2].id
-    )
+    for days_ago, member_index, changes in SAMPLE_EDITS:
+        if edit := apply_edit(session, places[0], changes, user_id=members[member_index].id):
+            edit.created_at = places[0].updated_at = get_current_time() - timedelta(days=days_ago)

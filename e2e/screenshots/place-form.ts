@@ -12,7 +12,7 @@ async function findSamplePlace(name: string) {
 }
 
 test('add a place', async ({ app, page, capture }) => {
-  await app.open('/places/new?lat=38.6745&lon=20.7925', { member: await signInSampleMember() });
+  await app.open('/places/new?lat=38.6742&lon=20.7932', { member: await signInSampleMember() });
   await expect(app.map.getByRole('button', { name: /Position of the place/ })).toBeVisible();
   await capture('add-position');
 
@@ -26,6 +26,7 @@ test('add a place', async ({ app, page, capture }) => {
   await getInput(page, 'Name').fill('Olive Tree Cove');
   await getInput(page, 'Minimum depth').fill('3');
   await getInput(page, 'Maximum depth').fill('8');
+  await expect(getButton(page, 'Use this estimate')).toBeVisible();
   await capture('add-details');
 
   await getButton(page, 'Next').click();

@@ -22,6 +22,7 @@ MAX_TYPO_CANDIDATE_COUNT = 500
 # Trigrams ignore symbols, so "100%" would otherwise match every name that contains "100".
 TYPO_SEARCH_PATTERN = re.compile(r"[a-z0-9 ]{4,}")
 
+SELECT_SUMMARIES = select(*SUMMARY_COLUMNS)
 POPULARITY_ORDER = (col(Place.popularity).desc(), col(Place.id).desc())
 
 
@@ -83,5 +84,5 @@ def read_summaries(
     limit: int,
 ) -> list[SummaryJson]:
     is_selected = col(Place.id) == func.any(func.array(place_ids.correlate(None).scalar_subquery()))
-    statement = select(*SUMMARY_COLUMNS).where(is_selected).order_by(*order).limit(limit)
+    statement = SELECT_SUMMARIES.where(is_selected).order_by(*order).limit(limit)
     return [build_summary_json(row) for row in session.connection().execute(statement).all()]

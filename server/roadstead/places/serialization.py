@@ -5,6 +5,9 @@ from functools import cache
 from operator import attrgetter
 from typing import Any
 
+from sqlalchemy import type_coerce
+from sqlalchemy.types import NullType
+
 from roadstead.geo.countries import get_country_name
 from roadstead.places.models import Place
 from roadstead.places.schemas import PlaceDetail, PlaceSummary
@@ -37,7 +40,8 @@ SUMMARY_COLUMN_NAMES = (
     "has_prohibition",
     "cover_photo_key",
 )
-SUMMARY_COLUMNS = [getattr(Place, name) for name in SUMMARY_COLUMN_NAMES]
+# Untyped, since SQLAlchemy's ARRAY type would copy every list that psycopg has already decoded.
+SUMMARY_COLUMNS = [type_coerce(getattr(Place, name), NullType) for name in SUMMARY_COLUMN_NAMES]
 
 get_summary_values = attrgetter(*SUMMARY_COLUMN_NAMES)
 get_cached_country_name = cache(get_country_name)

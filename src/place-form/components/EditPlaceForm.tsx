@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ConflictSheet } from '@/place-form/components/ConflictSheet';
-import { DuplicateWarning } from '@/place-form/components/DuplicateWarning';
 import { PlaceFormScreen } from '@/place-form/components/PlaceFormScreen';
 import { usePlaceForm } from '@/place-form/hooks/usePlaceForm';
 import { getCheckedCountryCode } from '@/place-form/hooks/usePositionCheck';
@@ -43,7 +42,7 @@ export function EditPlaceForm({ place, entryId, initialStep }: EditPlaceFormProp
     draftKey: `editPlace:${place.id}`,
     entry,
   });
-  const { form, values, draft, duplicate } = state;
+  const { form, values, draft } = state;
   const conflict = readConflict(state.failure);
   const placeHref = `/places/${place.id}`;
 
@@ -98,18 +97,11 @@ export function EditPlaceForm({ place, entryId, initialStep }: EditPlaceFormProp
         }
         submitLabel={t('edit.submit')}
         onSubmit={() => state.submit(sendChanges)}
-        isSubmitDisabled={state.step === 'position' && (!state.check.isCovered || !!duplicate)}
-        duplicateWarning={
-          duplicate && (
-            <DuplicateWarning
-              duplicate={duplicate}
-              position={values}
-              acceptLabel={t('duplicate.keepBoth')}
-              onAccept={() => form.setValue('allowDuplicate', true)}
-              onOpenExisting={() => router.push(`/places/${duplicate.id}`)}
-            />
-          )
-        }
+        acceptDuplicate={{
+          label: t('duplicate.keepBoth'),
+          onPress: () => form.setValue('allowDuplicate', true),
+        }}
+        onOpenDuplicate={(placeId) => router.push(`/places/${placeId}`)}
       />
       {conflict && (
         <ConflictSheet

@@ -1,35 +1,46 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DetailsStep } from '@/place-form/components/DetailsStep';
+import { DuplicateWarning } from '@/place-form/components/DuplicateWarning';
 import { PositionMap } from '@/place-form/components/PositionMap';
 import { PositionStep } from '@/place-form/components/PositionStep';
 import { ServicesStep } from '@/place-form/components/ServicesStep';
 import type { PlaceFormState } from '@/place-form/hooks/usePlaceForm';
-import { Banner, FormScreen } from '@/ui';
+import { type Action, Banner, FormScreen } from '@/ui';
 
 type FormScreenProps = ComponentProps<typeof FormScreen>;
 
 interface PlaceFormScreenProps extends Omit<FormScreenProps, 'children'> {
   state: PlaceFormState;
-  duplicateWarning: ReactNode;
+  /** While the duplicate warning shows, these two actions replace the form's buttons. */
+  acceptDuplicate: Action;
+  onOpenDuplicate: (placeId: string) => void;
 }
 
 /** The current step of the form, inside the frame that adding and editing share. */
 export function PlaceFormScreen({
   state,
   header,
-  duplicateWarning,
+  acceptDuplicate,
+  onOpenDuplicate,
   ...screenProps
 }: PlaceFormScreenProps) {
   const { t } = useTranslation('placeForm');
   const { form, step, draft, isDraftRestored, discardDraft } = state;
   const { errors, isDirty, isSubmitting } = form.formState;
+  const duplicate = step === 'position' ? state.duplicate : undefined;
   return (
     <FormScreen
       // Each step starts at the top of its own scroll view.
       key={step}
       {...screenProps}
+      {...(duplicate && {
+        submitLabel: t('duplicate.openExisting'),
+        onSubmit: () => onOpenDuplicate(duplicate.id),
+        secondaryAction: acceptDuplicate,
+      })}
+      isSubmitDisabled={step === 'position' && !state.check.isCovered}
       isDirty={isDirty || isDraftRestored}
       isSubmitting={isSubmitting}
       errorMessage={errors.root?.message}
@@ -41,7 +52,7 @@ export function PlaceFormScreen({
         </>
       }
     >
-      {step === 'position' && duplicateWarning}
+      {duplicate && <DuplicateWarning duplicate={duplicate} position={state.values} />}
       {isDraftRestored && step === state.initialStep && (
         <Banner
           icon="file-document-edit-outline"

@@ -5,6 +5,7 @@ import { ChartView, type ChartViewHandle, PLACE_ZOOM, type Viewport } from '@/ch
 import { formatCoordinates, isWithinBounds, type Position } from '@/geo';
 import type { PlaceFormState } from '@/place-form/hooks/usePlaceForm';
 import { useBoatPosition } from '@/places/boat/store';
+import { setPlaceViewport } from '@/places/index/actions';
 import { playSelectionHaptic, radii } from '@/ui';
 
 const WINDOW_HEIGHT_FRACTION = 0.32;
@@ -37,6 +38,11 @@ export function PositionMap({ state }: { state: PlaceFormState }) {
     if (bounds && !isWithinBounds({ lat, lon }, bounds)) chartRef.current?.moveTo({ lat, lon });
   }, [lat, lon]);
 
+  function handleViewportChange(viewport: Viewport): void {
+    viewportRef.current = viewport;
+    setPlaceViewport(viewport.bounds);
+  }
+
   function movePin(position: Position): void {
     form.setValue('lat', position.lat, { shouldDirty: true });
     form.setValue('lon', position.lon, { shouldDirty: true });
@@ -54,7 +60,7 @@ export function PositionMap({ state }: { state: PlaceFormState }) {
       draggablePin={{ lat, lon, type }}
       onDraggablePinMove={movePin}
       onMapPress={movePin}
-      onViewportChange={(viewport) => (viewportRef.current = viewport)}
+      onViewportChange={handleViewportChange}
       style={{
         flex: 0,
         flexBasis: 'auto',

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { MemberGate } from '@/auth/components/MemberGate';
 import type { Position } from '@/geo';
-import { DuplicateWarning } from '@/place-form/components/DuplicateWarning';
 import { PlaceFormScreen } from '@/place-form/components/PlaceFormScreen';
 import { usePlaceForm } from '@/place-form/hooks/usePlaceForm';
 import { getCheckedCountryCode } from '@/place-form/hooks/usePositionCheck';
@@ -52,7 +51,7 @@ function AddPlaceForm() {
     draftKey: 'addPlace',
     entry,
   });
-  const { form, draft, step, duplicate } = state;
+  const { form, draft, step } = state;
   const stepIndex = STEPS.indexOf(step);
   const isLastStep = stepIndex === STEPS.length - 1;
   const progressLabel = t('add.progress', {
@@ -109,23 +108,13 @@ function AddPlaceForm() {
       }
       submitLabel={isLastStep ? t('add.submit') : t('common:actions.next')}
       onSubmit={isLastStep ? save : state.goToNextStep}
-      isSubmitDisabled={step === 'position' && (!state.check.isCovered || duplicate !== undefined)}
       secondaryAction={
         stepIndex > 0
           ? { label: t('common:actions.back'), onPress: () => state.setStep(STEPS[stepIndex - 1]) }
           : undefined
       }
-      duplicateWarning={
-        duplicate && (
-          <DuplicateWarning
-            duplicate={duplicate}
-            position={state.values}
-            acceptLabel={t('duplicate.addAnyway')}
-            onAccept={acceptDuplicate}
-            onOpenExisting={() => openExisting(duplicate.id)}
-          />
-        )
-      }
+      acceptDuplicate={{ label: t('duplicate.addAnyway'), onPress: acceptDuplicate }}
+      onOpenDuplicate={openExisting}
     />
   );
 }

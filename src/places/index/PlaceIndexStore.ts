@@ -94,11 +94,17 @@ export class PlaceIndexStore {
   }
 
   private listPlaces(): PlaceSummary[] {
-    // Until both of its cells are downloaded, a moved place is in two. The Map keeps one.
-    const placesById: Overrides = new Map();
-    this.blocks.forEach(({ places }) => places.forEach((place) => placesById.set(place.id, place)));
-    this.overrides.forEach((place, id) => placesById.set(id, place));
-    return [...placesById.values()].filter((place) => place !== null);
+    const listedPlaces = [...this.overrides.values()].filter((place) => place !== null);
+    // Until both of its cells are downloaded, a moved place is in two. Numbers hash faster than
+    // the string ids, which matters while the app starts.
+    const listedIds = new Set([...this.overrides.keys()].map(Number));
+    for (const { table, places } of this.blocks.values()) {
+      table.columns.id.forEach((id, row) => {
+        if (!listedIds.has(id)) listedPlaces.push(places[row]);
+        listedIds.add(id);
+      });
+    }
+    return listedPlaces;
   }
 
   private getCellTag(cellKey: number): string | undefined {

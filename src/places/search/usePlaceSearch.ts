@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { api, unwrap } from '@/api/client';
 import { useIsOnline } from '@/api/connectivity';
@@ -7,6 +7,7 @@ import { usePlaces } from '@/places/hooks/usePlaces';
 import { useIsAreaStored } from '@/places/index/state';
 import { searchPlaces } from '@/places/search/searchPlaces';
 import type { PlaceSummary } from '@/places/types';
+import { useDebouncedValue } from '@/ui/useDebouncedValue';
 
 const DEBOUNCE_MS = 250;
 const MAX_QUERY_LENGTH = 200;
@@ -18,15 +19,6 @@ export type PlaceSearch = {
   /** False when the server did not answer and the phone lacks part of the index. */
   isComplete: boolean;
 };
-
-function useDebouncedText(text: string): string {
-  const [debouncedText, setDebouncedText] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(text), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return debouncedText;
-}
 
 /** Returns the stored matches at once, then the server's, which also forgive a typo. */
 export function usePlaceSearch(text: string): PlaceSearch {
@@ -40,7 +32,7 @@ export function usePlaceSearch(text: string): PlaceSearch {
     [allPlaces, deferredText],
   );
 
-  const isTypingPaused = useDebouncedText(q) === q;
+  const isTypingPaused = useDebouncedValue(q, DEBOUNCE_MS) === q;
   const { data, isError } = useQuery({
     queryKey: ['placeSearch', q],
     queryFn: ({ signal }) => unwrap(api.GET('/places', { params: { query: { q } }, signal })),
