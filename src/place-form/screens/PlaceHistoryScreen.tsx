@@ -87,6 +87,8 @@ export function PlaceHistoryScreen({ renderEditAction }: PlaceHistoryScreenProps
         keyExtractor={(edit) => edit.id}
         renderItem={({ item }) => <EditCard edit={item} action={renderEditAction?.(item)} />}
         gap={spacing.md}
+        // The cards may hold no control, so a keyboard needs the list itself to scroll it.
+        tabIndex={0}
         hasNextPage={query.hasNextPage}
         isFetchingNextPage={query.isFetchingNextPage}
         isFetchNextPageError={query.isFetchNextPageError}

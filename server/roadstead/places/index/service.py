@@ -2,6 +2,7 @@
 
 from itertools import pairwise
 
+from sqlalchemy import Integer, type_coerce
 from sqlalchemy import select as select_columns
 from sqlmodel import Session, col, select, text
 
@@ -44,7 +45,7 @@ def read_cells(session: Session, cell_keys: list[int]) -> PlaceIndexCells:
         ).all()
     )
     rows = session.connection().execute(
-        select_columns(col(Place.index_cell_key), *SUMMARY_COLUMNS)
+        select_columns(type_coerce(Place.index_cell_key, Integer), *SUMMARY_COLUMNS)
         .where(col(Place.index_cell_key).in_(cell_keys), col(Place.status) == "active")
         .order_by(col(Place.index_cell_key), col(Place.id))
     )
