@@ -9,6 +9,7 @@ import { useFavouritesQuery } from '@/favourites/hooks/useFavourites';
 import { useGuideDownload } from '@/guides/queries';
 import { startBoatTracking } from '@/places/boat/store';
 import { startPlaceIndex } from '@/places/index/actions';
+import { useOfflineDownloads } from '@/saved-areas/hooks/useOfflineDownloads';
 import { startWriteQueue } from '@/sync/sender';
 
 /** Runs the tasks that last as long as the app, whichever screen is open. */
@@ -20,5 +21,6 @@ export function BackgroundTasks(): null {
   useGuideDownload();
   useAccountRefresh();
   useFavouritesQuery();
+  useOfflineDownloads();
   return null;
 }

@@ -15,18 +15,28 @@ import { useOwnerId, useQueuedWrites } from '@/sync/hooks/useQueue';
 
 export type Favourite = { place: PlaceSummary; unsentEntry?: QueueEntry };
 
+type Favourites = {
+  /** With the queued writes applied. */
+  byPlaceId: Map<string, Favourite>;
+  /** Without the queued writes. */
+  confirmedPlaces: PlaceSummary[];
+  fetchedAt: number | null;
+};
+
+const NO_PLACES: PlaceSummary[] = [];
+
 const subscribeToFavourites = (listener: () => void) => subscribe(favouriteState, listener);
 const getFavouritesSnapshot = () => snapshot(favouriteState) as typeof favouriteState;
 
-/** Returns the member's favourites by place id, with queued writes applied. It sends no request. */
-export function useFavourites(): { byPlaceId: Map<string, Favourite>; fetchedAt: number | null } {
+/** Returns the current member's favourites. It sends no request. */
+export function useFavourites(): Favourites {
   const stored = useSyncExternalStore(subscribeToFavourites, getFavouritesSnapshot);
   const isOwnList = stored.ownerId === useOwnerId();
-  const places = isOwnList ? stored.places : undefined;
+  const places = isOwnList ? stored.places : NO_PLACES;
   const entries = useQueuedWrites(favouriteWrite);
 
   const byPlaceId = useMemo(() => {
-    const favourites = new Map<string, Favourite>(places?.map((place) => [place.id, { place }]));
+    const favourites = new Map<string, Favourite>(places.map((place) => [place.id, { place }]));
     for (const entry of entries.filter(({ failure }) => !failure)) {
       const { placeId, place, isFavourite } = entry.payload;
       if (isFavourite) {
@@ -38,7 +48,7 @@ export function useFavourites(): { byPlaceId: Map<string, Favourite>; fetchedAt:
     return favourites;
   }, [places, entries]);
 
-  return { byPlaceId, fetchedAt: isOwnList ? stored.fetchedAt : null };
+  return { byPlaceId, confirmedPlaces: places, fetchedAt: isOwnList ? stored.fetchedAt : null };
 }
 
 /** Fetches the list on mount, foreground and reconnect, and deletes it at sign-out. */

@@ -1,0 +1,1 @@
+export { SavedAreasScreen as default } from '@/saved-areas/screens/SavedAreasScreen';

@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getAdapters } from '@/platform/adapters';
+import { deleteArea, refreshArea } from '@/saved-areas/actions';
+import { AreaStatus } from '@/saved-areas/components/AreaStatus';
+import { AreaSummary } from '@/saved-areas/components/AreaSummary';
+import type { SavedArea } from '@/saved-areas/store';
+import { Button, Card, IconButton, layoutStyles, showToast } from '@/ui';
+
+export function AreaCard({ area }: { area: SavedArea }) {
+  const { t } = useTranslation(['savedAreas', 'common']);
+  const [isDeleting, setIsDeleting] = useState(false);
+
+  function showOnMap() {
+    const { west, south, east, north } = area.bounds;
+    router.dismissTo(`/?bounds=${[west, south, east, north].join(',')}`);
+  }
+
+  async function confirmDeletion() {
+    const isConfirmed = await getAdapters().confirm({
+      title: t('delete.title', { name: area.name }),
+      message: t('delete.message'),
+      confirmLabel: t('common:actions.delete'),
+      cancelLabel: t('common:actions.cancel'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    setIsDeleting(true);
+    await deleteArea(area.id).catch(() => showToast(t('delete.failed'), { tone: 'error' }));
+    setIsDeleting(false);
+  }
+
+  return (
+    <Card aria-label={area.name}>
+      <AreaSummary
+        area={area}
+        trailing={
+          <IconButton
+            icon="trash-can-outline"
+            color="textSecondary"
+            label={t('delete.label', { name: area.name })}
+            isDisabled={isDeleting}
+            onPress={confirmDeletion}
+          />
+        }
+      />
+      <AreaStatus area={area} />
+      <View style={layoutStyles.wrap}>
+        <Button
+          size="small"
+          variant="tint"
+          icon="map-outline"
+          label={t('showOnMap')}
+          onPress={showOnMap}
+        />
+        {area.requestedAt === null && !isDeleting && (
+          <Button
+            size="small"
+            variant="neutral"
+            icon="refresh"
+            label={t('refresh')}
+            onPress={() => refreshArea(area)}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
