@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { PASSWORD } from './server';
+import { PASSWORD, readMailedCode } from './server';
 
 /** Completes the open Sign-in screen. */
 export async function submitSignIn(page: Page, email: string, password = PASSWORD): Promise<void> {
@@ -16,4 +16,9 @@ export async function submitSignUp(page: Page, displayName: string, email: strin
   await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
   await page.getByRole('checkbox', { name: /I accept the terms/ }).click();
   await page.getByRole('button', { name: 'Create account' }).click();
+}
+
+/** Enters the newest code mailed to `email`. */
+export async function enterMailedCode(page: Page, email: string): Promise<void> {
+  await page.getByLabel('Six-digit code').fill(await readMailedCode(email));
 }

@@ -1,15 +1,18 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { getRequestErrorMessage } from '@/auth/submission';
-import { Button, showToast } from '@/ui';
+import { Button, spacing, Text } from '@/ui';
 
 /** Each mail invalidates the previous code, and the server allows few mails per address. */
 export const RESEND_COOLDOWN_MS = 30_000;
 
+/** For a LinkRow. Shows its result inline, because a toast would cover the code field. */
 export function ResendButton({ onResend }: { onResend: () => Promise<unknown> }) {
   const { t } = useTranslation('auth');
   const [status, setStatus] = useState<'idle' | 'sending' | 'sent'>('idle');
+  const [errorMessage, setErrorMessage] = useState<string>();
 
   useEffect(() => {
     if (status !== 'sent') return undefined;
@@ -19,25 +22,40 @@ export function ResendButton({ onResend }: { onResend: () => Promise<unknown> })
 
   async function resendCode() {
     setStatus('sending');
+    setErrorMessage(undefined);
     try {
       await onResend();
       setStatus('sent');
-      showToast(t('resend.done'), { tone: 'success' });
     } catch (error) {
       setStatus('idle');
-      showToast(getRequestErrorMessage(error), { tone: 'error' });
+      setErrorMessage(getRequestErrorMessage(error));
     }
   }
 
+  const message = status === 'sent' ? t('resend.done') : errorMessage;
   return (
-    <Button
-      variant="plain"
-      size="small"
-      label={t(status === 'sent' ? 'resend.sent' : 'resend.action')}
-      icon={status === 'sent' ? 'check' : undefined}
-      isLoading={status === 'sending'}
-      isDisabled={status === 'sent'}
-      onPress={resendCode}
-    />
+    <>
+      {message ? (
+        <Text
+          role="alert"
+          variant="detail"
+          color={errorMessage ? 'danger' : 'success'}
+          align="center"
+          style={styles.message}
+        >
+          {message}
+        </Text>
+      ) : null}
+      <Button
+        variant="plain"
+        size="small"
+        label={t('resend.action')}
+        isLoading={status === 'sending'}
+        isDisabled={status === 'sent'}
+        onPress={resendCode}
+      />
+    </>
   );
 }
+
+const styles = StyleSheet.create({ message: { width: '100%', paddingTop: spacing.sm } });

@@ -75,6 +75,7 @@ export function CodeField<Values extends FieldValues, Output>({
         onChangeText={handleChangeText}
         onBlur={onBlur}
         hasError={Boolean(error)}
+        placeholder={'–'.repeat(CODE_LENGTH)}
         inputMode="numeric"
         autoComplete="one-time-code"
         textContentType="oneTimeCode"

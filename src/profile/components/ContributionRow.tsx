@@ -56,7 +56,7 @@ export function ContributionRow({ contribution }: { contribution: Contribution }
       {stars !== null && <Stars value={stars} />}
       {excerpt ? (
         <Text variant="detail" numberOfLines={2} style={styles.excerpt}>
-          {excerpt}
+          {excerpt.replace(/\s+/g, ' ')}
         </Text>
       ) : null}
     </ListRow>

@@ -65,7 +65,7 @@ export function ProfileScreen() {
       trailing={
         user?.isSuspended === false && (
           <Button
-            variant="tint"
+            variant="plain"
             size="small"
             icon="pencil-outline"
             label={t('common:actions.edit')}

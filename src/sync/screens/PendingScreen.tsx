@@ -32,7 +32,7 @@ export function PendingScreen(): ReactElement {
         keyExtractor={(entry) => entry.id}
         renderItem={({ item }) => <EntryCard entry={item} />}
         gap={spacing.md}
-        ListHeaderComponent={entries.length > 0 ? <PauseReason /> : null}
+        ListHeaderComponent={entries.some(({ failure }) => !failure) ? <PauseReason /> : null}
         ListEmptyComponent={
           <EmptyState
             icon="cloud-check-outline"
