@@ -10,7 +10,10 @@ test('a guest who starts a thread signs up, enters the mailed code and gets the 
 }) => {
   const email = createEmail();
   await app.open('/forum/anchoring');
-  await page.getByRole('button', { name: /New thread|Start a thread/ }).first().click();
+  await page
+    .getByRole('button', { name: /New thread|Start a thread/ })
+    .first()
+    .click();
   await page.getByRole('button', { name: 'Create an account' }).click();
   await submitSignUp(page, 'Nina Test', email);
   await enterMailedCode(page, email);

@@ -3,8 +3,14 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { requireMember } from '@/auth/guard';
 
-import { EMAIL_CODE, MEMBER, UNVERIFIED_MEMBER } from '../../dev/memory-server/accounts';
+import {
+  createSession,
+  EMAIL_CODE,
+  MEMBER,
+  UNVERIFIED_MEMBER,
+} from '../../dev/memory-server/accounts';
 import { fillFields, pressButton, submitSignIn } from '../support/auth';
+import { overrideRoute } from '../support/network';
 import { advanceTime, renderApp } from '../support/render';
 
 async function interruptAction(options?: Parameters<typeof requireMember>[1]): Promise<jest.Mock> {
@@ -85,4 +91,16 @@ test('a double tap opens one Sign-in screen', async () => {
   await advanceTime(0);
   await pressButton('Close');
   expect(screen).toHavePathname('/settings');
+});
+
+test('a sign-in response that arrives after closing does not navigate', async () => {
+  let respond = (_: Response) => {};
+  overrideRoute('POST /auth/signin', () => new Promise((resolve) => (respond = resolve)));
+  const action = await interruptAction();
+  await submitSignIn();
+  await pressButton('Close');
+  respond(Response.json(createSession(MEMBER)));
+  await advanceTime(50);
+  expect(screen).toHavePathname('/settings');
+  expect(action).not.toHaveBeenCalled();
 });

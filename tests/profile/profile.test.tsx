@@ -12,9 +12,9 @@ import {
   PASSWORD,
   UNVERIFIED_MEMBER,
 } from '../../dev/memory-server/accounts';
-import { getRow } from '../../dev/memory-server/errors';
+import { createErrorResponse, getRow } from '../../dev/memory-server/errors';
 import { CONTACT_EMAIL } from '../../dev/memory-server/routes/profile';
-import { fillFields, pressButton } from '../support/auth';
+import { fillFields, pressButton, submitSignIn } from '../support/auth';
 import { fakeAdapters } from '../support/fakeAdapters';
 import { goOffline, overrideRoute } from '../support/network';
 import { advanceTime, renderApp } from '../support/render';
@@ -80,6 +80,16 @@ describe('editing the profile', () => {
     await fillFields({ 'Boat name': 'Tern' });
     await pressButton('Save');
     expect(screen.getByText(/No connection/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Boat name')).toHaveDisplayValue('Tern');
+  });
+
+  test('with a revoked token opens Sign-in, then returns with the text', async () => {
+    await renderApp('/edit-profile', { user: MEMBER });
+    overrideRoute('PATCH /me', () => createErrorResponse(401, 'unauthorized'));
+    await fillFields({ 'Boat name': 'Tern' });
+    await pressButton('Save');
+    await submitSignIn();
+    expect(screen).toHavePathname('/edit-profile');
     expect(screen.getByLabelText('Boat name')).toHaveDisplayValue('Tern');
   });
 
