@@ -2,6 +2,7 @@ import { proxy, useSnapshot } from 'valtio';
 import { z } from 'zod';
 
 import { createPersistedState } from '@/storage/persistedState';
+import { useUntrackedSnapshot } from '@/storage/useUntrackedSnapshot';
 
 const areaSchema = z.object({
   id: z.string(),
@@ -41,7 +42,7 @@ export function updateArea(areaId: string, changes: Partial<SavedArea>): void {
 
 /** Returns the areas, newest first. */
 export function useSavedAreas(): readonly SavedArea[] {
-  return useSnapshot(areaState).areas;
+  return useUntrackedSnapshot(areaState).areas;
 }
 
 export function useDownloadProgress(areaId: string): number | undefined {

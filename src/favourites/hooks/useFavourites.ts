@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
-import { snapshot, subscribe } from 'valtio';
+import { useEffect, useMemo } from 'react';
 
 import { useSessionUser } from '@/api/session';
 import {
@@ -10,6 +9,7 @@ import {
 } from '@/favourites/store';
 import { favouriteWrite } from '@/favourites/writes';
 import type { PlaceSummary } from '@/places/types';
+import { useUntrackedSnapshot } from '@/storage/useUntrackedSnapshot';
 import type { QueueEntry } from '@/sync/entries';
 import { useOwnerId, useQueuedWrites } from '@/sync/hooks/useQueue';
 
@@ -25,12 +25,9 @@ type Favourites = {
 
 const NO_PLACES: PlaceSummary[] = [];
 
-const subscribeToFavourites = (listener: () => void) => subscribe(favouriteState, listener);
-const getFavouritesSnapshot = () => snapshot(favouriteState) as typeof favouriteState;
-
 /** Returns the current member's favourites. It sends no request. */
 export function useFavourites(): Favourites {
-  const stored = useSyncExternalStore(subscribeToFavourites, getFavouritesSnapshot);
+  const stored = useUntrackedSnapshot(favouriteState);
   const isOwnList = stored.ownerId === useOwnerId();
   const places = isOwnList ? stored.places : NO_PLACES;
   const entries = useQueuedWrites(favouriteWrite);
