@@ -10,7 +10,7 @@ test('a guide never opened gives its rescue number offline after a restart', asy
   await app.goOffline();
   await app.restart('/guides/ES');
 
-  await page.getByRole('button', { name: /Call Salvamento Marítimo/ }).click();
+  await page.getByRole('button', { name: /Salvamento Marítimo/ }).click();
 
   expect((await app.getDeviceLog()).dialedNumbers).toEqual(['900202202']);
 });

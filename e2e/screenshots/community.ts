@@ -17,6 +17,8 @@ test('groups and forum', async ({ app, page, capture }) => {
   await page.getByRole('tab', { name: 'Forum' }).click();
   await waitForText(page, 'Categories');
   await capture('forum');
+  await page.getByText('Windlass trips its breaker').scrollIntoViewIfNeeded();
+  await capture('forum-latest');
   await page.getByPlaceholder('Search thread titles').fill('anchor');
   await expect(page.getByText('Categories')).toBeHidden();
   await capture('search');

@@ -30,11 +30,18 @@ test('guide', async ({ app, page, capture }) => {
 });
 
 test('editor', async ({ app, page, capture }) => {
-  await app.open('/guides/VC', { member: await signInSampleMember('moderator@example.com') });
+  const moderator = await signInSampleMember('moderator@example.com');
+  await app.open('/guides/VC', { member: moderator });
   await expect(page.getByRole('button', { name: 'Edit Emergency numbers' })).toBeVisible();
   await capture('guide-moderator');
   await page.getByRole('button', { name: 'Edit Fees' }).click();
   await capture('editor');
+  const params = { path: { country_code: 'VC' } };
+  const { data: guide } = await moderator.api.GET('/guides/{country_code}', { params });
+  await moderator.api.PUT('/guides/{country_code}', { params, body: guide! });
+  await page.getByRole('button', { name: 'Publish' }).click();
+  await expect(page.getByText('This guide changed while you were editing')).toBeVisible();
+  await capture('editor-conflict');
   await app.restart('/guides/VC/edit?section=emergency');
   await page.getByRole('button', { name: 'Add a number' }).click();
   await page.getByRole('button', { name: 'Publish' }).click();

@@ -26,7 +26,6 @@ export function CategoryList({ categories }: { categories: Category[] }) {
             title={name}
             subtitle={description}
             value={threadCount > 0 ? formatCount(threadCount) : undefined}
-            aria-label={`${name}, ${t('threadCount', { count: threadCount })}`}
             onPress={() => router.push(`/forum/${id}`)}
           />
         ))}

@@ -28,7 +28,10 @@ export function ThreadCard({ thread }: { thread: Thread }) {
       <ThreadPreview title={thread.title} text={thread.text} />
       <View style={layoutStyles.row}>
         <Text variant="caption" color="textSecondary" style={layoutStyles.fill}>
-          {joinDetails([thread.author.displayName, formatRelativeTime(thread.lastActivityAt)])}
+          {joinDetails([
+            thread.author.displayName,
+            t('forum.lastActivity', { age: formatRelativeTime(thread.lastActivityAt) }),
+          ])}
         </Text>
         <View style={styles.replies}>
           <Icon name="message-outline" size={15} color={color} />

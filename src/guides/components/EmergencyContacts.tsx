@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SourceLinks } from '@/guides/components/SourceLinks';
-import type { RescueNumber } from '@/guides/types';
+import type { GuideSource, RescueNumber } from '@/guides/types';
 import { callOrCopyNumber } from '@/platform/calling';
 import {
   createThemedStyles,
@@ -17,15 +16,32 @@ import {
   Touchable,
 } from '@/ui';
 
-function ContactText({ value, label }: { value: string; label: string }): ReactNode {
+function SourceDate({ sources }: { sources: GuideSource[] }) {
+  const { t } = useTranslation('guides');
+  const years = sources.flatMap(({ year }) => year ?? []);
+  return (
+    <Text variant="caption" color="textSecondary">
+      {years.length > 0
+        ? t('guide.sourceYear', { year: Math.max(...years) })
+        : t('guide.sourceUndated')}
+    </Text>
+  );
+}
+
+interface ContactTextProps {
+  value: string;
+  label: string;
+  children?: ReactNode;
+}
+
+function ContactText({ value, label, children }: ContactTextProps) {
   return (
     <View style={layoutStyles.fill}>
       <Text variant="heading" isTabular>
         {value}
       </Text>
-      <Text variant="detail" color="textSecondary">
-        {label}
-      </Text>
+      <Text variant="detail">{label}</Text>
+      {children}
     </View>
   );
 }
@@ -47,18 +63,18 @@ export function EmergencyContacts({ numbers }: { numbers: RescueNumber[] }) {
         <ContactText value={t('guide.vhf')} label={t('guide.vhfPurpose')} />
         <Icon name="radio-handheld" size={30} color="danger" style={styles.radioIcon} />
       </View>
-      {numbers.map(({ service, phone, sources }, index) => (
-        <View key={index} style={styles.number}>
-          <Touchable
-            aria-label={t('guide.callNumber', { service, phone })}
-            onPress={() => callNumber(phone)}
-            style={styles.contact}
-          >
-            <ContactText value={phone} label={service} />
-            <IconDisc icon="phone" size={44} color="onAccent" backgroundColor="accent" />
-          </Touchable>
-          <SourceLinks sources={sources} />
-        </View>
+      {numbers.map((number, index) => (
+        <Touchable
+          key={index}
+          accessibilityHint={t('guide.callHint')}
+          onPress={() => callNumber(number.phone)}
+          style={styles.contact}
+        >
+          <ContactText value={number.phone} label={number.service}>
+            <SourceDate sources={number.sources} />
+          </ContactText>
+          <IconDisc icon="phone" size={44} color="onAccent" backgroundColor="accent" />
+        </Touchable>
       ))}
       {numbers.length === 0 && <Text color="textSecondary">{t('guide.noNumbers')}</Text>}
     </>
@@ -76,5 +92,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   radio: { backgroundColor: colors.dangerTint },
   radioIcon: { marginRight: spacing.sm },
-  number: { marginBottom: -spacing.sm },
 }));

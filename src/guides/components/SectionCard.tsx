@@ -32,6 +32,9 @@ interface SectionCardProps {
 
 export function SectionCard({ guide, section, isEditable }: SectionCardProps) {
   const { t } = useTranslation('guides');
+  const numbers = section.key === 'emergency' ? guide.rescueNumbers : [];
+  const citations = [...numbers, section].flatMap((item) => item.sources);
+  const sources = [...new Map(citations.map((source) => [source.url, source])).values()];
   return (
     <Card>
       <View style={layoutStyles.row}>
@@ -52,7 +55,7 @@ export function SectionCard({ guide, section, isEditable }: SectionCardProps) {
           </View>
         )}
       </View>
-      {section.key === 'emergency' && <EmergencyContacts numbers={guide.rescueNumbers} />}
+      {section.key === 'emergency' && <EmergencyContacts numbers={numbers} />}
       {section.body.split(/\n{2,}/).map((paragraph, index) => (
         <Text
           key={index}
@@ -62,10 +65,10 @@ export function SectionCard({ guide, section, isEditable }: SectionCardProps) {
           {paragraph}
         </Text>
       ))}
-      {section.sources.length > 0 && (
+      {sources.length > 0 && (
         <View style={styles.sources}>
           <Separator />
-          <SourceLinks sources={section.sources} />
+          <SourceLinks sources={sources} />
         </View>
       )}
     </Card>

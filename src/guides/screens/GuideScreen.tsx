@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useSessionUser } from '@/api/session';
 import { GuideLoader } from '@/guides/components/GuideLoader';
@@ -22,18 +21,18 @@ function GuideContent({ guide }: { guide: Guide }) {
   ];
 
   return (
-    <StackScreen title={t('guide.subtitle')} fallbackHref="/guides" onRefresh={refetch}>
-      <View>
-        <Text role="heading" variant="title">
-          {guide.name}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {guide.updatedBy
-            ? t('guide.edited', { date, name: guide.updatedBy.displayName })
-            : t('guide.compiled', { date })}{' '}
-          {t('guide.disclaimer')}
-        </Text>
-      </View>
+    <StackScreen
+      title={guide.name}
+      subtitle={t('guide.subtitle')}
+      fallbackHref="/guides"
+      onRefresh={refetch}
+    >
+      <Text variant="caption" color="textSecondary">
+        {guide.updatedBy
+          ? t('guide.edited', { date, name: guide.updatedBy.displayName })
+          : t('guide.compiled', { date })}{' '}
+        {t('guide.disclaimer')}
+      </Text>
       {sections.map((section) => (
         <SectionCard key={section.key} guide={guide} section={section} isEditable={isModerator} />
       ))}
