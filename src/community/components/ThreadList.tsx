@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { queryClient } from '@/api/queryClient';
-import { openAsMember } from '@/auth/guard';
 import { CursorList } from '@/community/components/CursorList';
 import { PendingThreadCard, ThreadCard } from '@/community/components/ThreadCard';
+import { openThreadForm } from '@/community/openThreadForm';
 import { categoriesQuery, createThreadListQuery } from '@/community/queries';
 import { threadWrite } from '@/community/writes';
 import { useQueuedWrites } from '@/sync/hooks/useQueue';
@@ -13,10 +13,6 @@ import { EmptyState } from '@/ui';
 import { useDebouncedValue } from '@/ui/useDebouncedValue';
 
 const SEARCH_DELAY_MS = 300;
-
-export function openThreadForm(category: string | null): void {
-  openAsMember(category ? `/threads/new?category=${category}` : '/threads/new');
-}
 
 interface ThreadListProps {
   /** Null lists the threads of every category. */

@@ -3,10 +3,11 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { openThreadForm, ThreadList } from '@/community/components/ThreadList';
+import { ThreadList } from '@/community/components/ThreadList';
 import { ThreadSearchField } from '@/community/components/ThreadSearchField';
 import { UnavailableScreen } from '@/community/components/UnavailableScreen';
 import { getContentStatus } from '@/community/contentStatus';
+import { openThreadForm } from '@/community/openThreadForm';
 import { categoriesQuery } from '@/community/queries';
 import { IconButton, StackScreen } from '@/ui';
 

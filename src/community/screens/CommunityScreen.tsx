@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { CategoryList } from '@/community/components/CategoryList';
 import { GroupDirectory } from '@/community/components/GroupDirectory';
-import { openThreadForm, ThreadList } from '@/community/components/ThreadList';
+import { ThreadList } from '@/community/components/ThreadList';
 import { ThreadSearchField } from '@/community/components/ThreadSearchField';
+import { openThreadForm } from '@/community/openThreadForm';
 import { categoriesQuery, groupsQuery } from '@/community/queries';
 import { Button, SectionHeader, SegmentedControl, spacing, TabScreen } from '@/ui';
 
@@ -28,7 +29,8 @@ export function CommunityScreen() {
       trailing={
         isForum && (
           <Button
-            label={t('forum.newThread')}
+            label={t('forum.new')}
+            aria-label={t('forum.newThread')}
             icon="plus"
             size="small"
             onPress={() => openThreadForm(null)}
@@ -43,7 +45,11 @@ export function CommunityScreen() {
             value={segment}
             onChange={setSegment}
           />
-          {isForum && <ThreadSearchField value={searchText} onChangeText={setSearchText} />}
+          {isForum && (
+            <View style={styles.search}>
+              <ThreadSearchField value={searchText} onChangeText={setSearchText} />
+            </View>
+          )}
         </>
       }
     >
@@ -69,5 +75,8 @@ export function CommunityScreen() {
   );
 }
 
-// SectionHeader and the list header each add a bottom margin.
-const styles = StyleSheet.create({ latestHeader: { marginBottom: -spacing.sm } });
+const styles = StyleSheet.create({
+  search: { paddingBottom: spacing.xs },
+  // SectionHeader and the list header each add a bottom margin.
+  latestHeader: { marginBottom: -spacing.sm },
+});

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useSessionUser } from '@/api/session';
@@ -7,7 +7,7 @@ import { SectionCard } from '@/guides/components/SectionCard';
 import { useGuides } from '@/guides/queries';
 import type { Guide } from '@/guides/types';
 import { formatDate } from '@/i18n/dates';
-import { StackScreen, Text } from '@/ui';
+import { Button, StackScreen, Text } from '@/ui';
 
 function GuideContent({ guide }: { guide: Guide }) {
   const { t } = useTranslation('guides');
@@ -36,6 +36,12 @@ function GuideContent({ guide }: { guide: Guide }) {
       {sections.map((section) => (
         <SectionCard key={section.key} guide={guide} section={section} isEditable={isModerator} />
       ))}
+      <Button
+        label={t('guide.suggest')}
+        icon="message-outline"
+        variant="tint"
+        onPress={() => router.push('/forum/formalities')}
+      />
     </StackScreen>
   );
 }
