@@ -11,12 +11,16 @@ import {
   getPin,
   getPreviewCard,
   getSearchField,
+  longPress,
+  swipeVertically,
 } from './support/map';
 import { createMember } from './support/server';
 import { getPanel } from './support/weather';
 
 const OPEN_SEA = { lat: 40.6, lon: 6.2 };
 const MARSEILLE_ROADS = { lat: 43.28, lon: 5.33 };
+
+test.use({ hasTouch: true });
 
 type PlaceFields = Partial<Schemas['PlaceCreate']> & { name: string; lat: number; lon: number };
 
@@ -56,7 +60,7 @@ test('a place added by a long press gets a pin, and has 0 views in My places', a
   await app.open('/', { member: await createMember(), boat: { lat: 31.5, lon: 16.6 } });
   await expect(getNearbyHeader(page)).toContainText(/From your boat.*Closest/);
 
-  await page.mouse.click(150, 480, { delay: 800 });
+  await longPress(page, { x: 150, y: 480 });
   await getButton(page, 'Next').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Long Press Cove');
   await page.getByRole('radio', { name: 'Anchorage' }).click();
@@ -69,7 +73,7 @@ test('a place added by a long press gets a pin, and has 0 views in My places', a
   await expect(getPin(app, 'Long Press Cove')).toBeVisible();
   await expect(getPreviewCard(page)).toContainText('3–8 m');
   await app.restart('/my-places');
-  const statistics = page.getByRole('button', { name: /Long Press Cove/ });
+  const statistics = page.getByRole('group', { name: 'Long Press Cove' });
   await expect(statistics).toContainText(/0\s*Views, 7 d\s*0\s*Views, 30 d/);
 });
 
@@ -135,20 +139,13 @@ test('with location denied there is no boat, and the banner opens settings', asy
 });
 
 test('the Nearby sheet follows a drag up and down', async ({ app, page }) => {
-  async function dragHeaderBy(offsetY: number): Promise<void> {
-    await getNearbyHeader(page).hover();
-    const { y, height } = (await getNearbyHeader(page).boundingBox())!;
-    await page.mouse.down();
-    await page.mouse.move(195, y + height / 2 + offsetY, { steps: 15 });
-    await page.mouse.up();
-  }
   await app.open('/', { boat: MARSEILLE_ROADS });
 
-  await dragHeaderBy(-300);
+  await swipeVertically(getNearbyHeader(page), -300);
   await expect(getNearbyHeader(page)).toHaveAttribute('aria-expanded', 'true');
   await expect(getNearbyRow(page, 'Old Port of Marseille')).toBeVisible();
 
-  await dragHeaderBy(300);
+  await swipeVertically(getNearbyHeader(page), 300);
   await expect(getNearbyHeader(page)).toHaveAttribute('aria-expanded', 'false');
 });
 

@@ -52,6 +52,8 @@ export function MapScreen() {
   /** Also moves the map, so that the list's origin stays in the uncovered area. */
   function changeNearbyExpansion(isExpanded: boolean): void {
     setIsNearbyExpanded(isExpanded);
+    // Before the first viewport, a move would replace the pending one to the boat.
+    if (!area.bounds) return;
     showPosition(isExpanded ? getNearbyOrigin(boatState.position, area).position : area.center);
   }
 
@@ -90,7 +92,7 @@ export function MapScreen() {
           insets={insets}
           places={places}
           selectedPlace={place}
-          draggablePin={position && { ...position, type: 'anchorage' }}
+          draggablePin={position}
           onDraggablePinMove={(movedPosition) => setSelection({ position: movedPosition })}
           onViewportChange={(viewport) => recordViewport(viewport, insets)}
           onPinPress={(placeId) => changeSelection({ placeId })}
