@@ -61,9 +61,9 @@ test('a place added by a long press gets a pin, and has 0 views in My places', a
   await expect(getNearbyHeader(page)).toContainText(/From your boat.*Closest/);
 
   await longPress(page, { x: 150, y: 480 });
+  await page.getByRole('radio', { name: 'Anchorage' }).click();
   await getButton(page, 'Next').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Long Press Cove');
-  await page.getByRole('radio', { name: 'Anchorage' }).click();
   await page.getByRole('textbox', { name: 'Minimum depth' }).fill('3');
   await page.getByRole('textbox', { name: 'Maximum depth' }).fill('8');
   await getButton(page, 'Save').click();

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
 
 import { createEmptyFields } from '@/place-form/values';
-import { applyFilters } from '@/places/filters/store';
 import { NO_FILTERS } from '@/places/filters/filters';
+import { applyFilters } from '@/places/filters/store';
 import { createPlaceWrite } from '@/places/writes';
 import { enqueueWrite } from '@/sync/actions';
 
@@ -190,4 +190,13 @@ test('the chosen map style reaches the page', async () => {
   await advanceTime(0);
 
   expect(getLastMapMessage('appearance')?.appearance.mapStyle).toBe('satellite');
+});
+
+test('the layers sheet leads to the saved areas', async () => {
+  await renderMap();
+  await pressButton(/^Map style/);
+
+  await pressButton('Saved areas');
+
+  await waitFor(() => expect(screen).toHavePathname('/saved-areas'));
 });

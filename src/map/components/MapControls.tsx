@@ -49,7 +49,11 @@ export function MapControls({ area, bottom, isAwaitingFix, onLocate }: MapContro
           onPress={addPlace}
         />
       </View>
-      <LayersSheet isOpen={isLayersOpen} onClose={() => setIsLayersOpen(false)} />
+      <LayersSheet
+        bounds={area.bounds}
+        isOpen={isLayersOpen}
+        onClose={() => setIsLayersOpen(false)}
+      />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type TextInput, View } from 'react-native';
+import { type TextInput, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { parseCoordinates } from '@/geo';
@@ -9,6 +9,9 @@ import { SearchResults } from '@/map/components/SearchResults';
 import { useHardwareBack } from '@/map/hooks/useHardwareBack';
 import type { Selection } from '@/map/hooks/useMapSelection';
 import { Button, createThemedStyles, layoutStyles, SearchField, spacing } from '@/ui';
+
+/** The window width that the full placeholder needs at the default text size. */
+const FULL_PLACEHOLDER_MIN_WIDTH = 375;
 
 interface MapSearchProps {
   isOpen: boolean;
@@ -21,6 +24,8 @@ export function MapSearch({ isOpen, onOpenChange, onSelect }: MapSearchProps) {
   const { t } = useTranslation(['map', 'common']);
   const styles = useStyles();
   const paddingTop = useSafeAreaInsets().top + spacing.sm;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < FULL_PLACEHOLDER_MIN_WIDTH;
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
 
@@ -56,7 +61,8 @@ export function MapSearch({ isOpen, onOpenChange, onSelect }: MapSearchProps) {
           ref={inputRef}
           isFloating={!isOpen}
           value={text}
-          placeholder={t('search.placeholder')}
+          aria-label={t('search.placeholder')}
+          placeholder={t(isNarrow ? 'search.shortPlaceholder' : 'search.placeholder')}
           onFocus={() => onOpenChange(true)}
           onChangeText={changeText}
           onSubmitEditing={submitText}

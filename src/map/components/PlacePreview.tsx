@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ChartThumbnail } from '@/chart';
 import { FavouriteButton } from '@/favourites/components/FavouriteButton';
@@ -14,6 +14,8 @@ import { layoutStyles, radii, RatingSummary, sizes, spacing, Text, Touchable } f
 import { TonightTag } from '@/weather/components/TonightTag';
 
 const PICTURE_SIZE = 64;
+/** A lower window gets a smaller name, which leaves room for the pin above the card. */
+const FULL_SIZE_MIN_HEIGHT = 700;
 
 function PlacePicture({ place }: { place: PlaceSummary }) {
   const chart = (
@@ -33,6 +35,8 @@ function PlacePicture({ place }: { place: PlaceSummary }) {
 
 export function PlacePreview({ place }: { place: PlaceSummary }) {
   const { t } = useTranslation('map');
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < FULL_SIZE_MIN_HEIGHT;
   return (
     <>
       <Touchable
@@ -43,7 +47,11 @@ export function PlacePreview({ place }: { place: PlaceSummary }) {
         <View style={styles.summary}>
           <PlacePicture key={place.id} place={place} />
           <View style={layoutStyles.fill}>
-            <Text variant="heading" numberOfLines={2} style={styles.name}>
+            <Text
+              variant={isCompact ? 'rowTitle' : 'heading'}
+              numberOfLines={2}
+              style={styles.name}
+            >
               {place.name}
             </Text>
             <Text variant="detail" color="textSecondary">

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '@/api/connectivity';
 import { formatCoordinates, isCoordinateLike, parseCoordinates } from '@/geo';
@@ -53,13 +52,13 @@ function PlaceResults({ text, onSelect }: SearchResultsProps) {
       <SearchMessage name="incomplete" icon="cloud-off-outline" />
     );
   }
+  // FlashList 2.0 throws if its data shrinks while a row is measured, as it does while typing.
   return (
-    <FlashList
+    <FlatList
       data={places}
       keyExtractor={(place) => place.id}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item: place }) => (
         <PlaceRow
           place={place}

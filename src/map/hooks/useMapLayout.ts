@@ -29,16 +29,18 @@ export function useMapLayout(bottomPanel: BottomPanel) {
 
   const expandedNearby = Math.min(heights.screen * NEARBY_HEIGHT_FRACTION, NEARBY_MAX_HEIGHT);
   const panelHeights = { ...heights, expandedNearby: Math.round(expandedNearby) };
-  // A selected pin also stays clear of the offline indicator.
-  const top = searchBarBottom + (bottomPanel === 'card' ? sizes.touchTarget : 0);
   const bottom = panelHeights[bottomPanel];
   const hasRoomForControls =
-    bottomPanel !== 'expandedNearby' && heights.screen - top - bottom >= CONTROLS_HEIGHT;
-  // The right inset keeps a selected pin out from under the controls.
-  const right = bottomPanel === 'card' && hasRoomForControls ? CONTROLS_WIDTH : 0;
+    bottomPanel !== 'expandedNearby' &&
+    heights.screen - searchBarBottom - bottom >= CONTROLS_HEIGHT;
+  // Where there is room, a selected pin also stays clear of the offline indicator and the controls.
+  const insets =
+    bottomPanel === 'card' && hasRoomForControls
+      ? { top: searchBarBottom + sizes.touchTarget, right: CONTROLS_WIDTH, bottom }
+      : { top: searchBarBottom, bottom };
 
   return {
-    insets: { top, bottom, right },
+    insets,
     searchBarBottom,
     panelHeights,
     hasRoomForControls,

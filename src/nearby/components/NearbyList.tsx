@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Position } from '@/geo';
 import { NearbySummary } from '@/nearby/components/NearbySummary';
@@ -88,13 +87,11 @@ export function NearbyList({ nearby, onAddPlace }: NearbyListProps) {
           onChange={setNearbyOrder}
         />
       </View>
-      <FlashList
+      <FlatList
         key={order}
         testID="nearby-list"
         data={places}
         keyExtractor={(place) => place.id}
-        // Arriving forecasts reorder the rows, and the best one must stay at the top of the view.
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item: place }) => (
           <PlaceRow
             place={place}
