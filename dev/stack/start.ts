@@ -91,7 +91,7 @@ async function main(): Promise<void> {
   console.log(`\n${renderUnicodeCompact(phoneUrl)}\n`);
   console.log(`Phone:       scan the code with Expo Go, or open ${phoneUrl}`);
   console.log(`Preview:     ${previewUrl}`);
-  console.log(`API:         http://localhost:${apiPort}/docs`);
+  console.log(`API:         http://localhost:${apiPort}/openapi.json`);
   console.log(`${loginsLine}\nMailed codes are printed here. Ctrl-C stops everything.\n`);
 }
 
