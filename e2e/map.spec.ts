@@ -74,7 +74,7 @@ test('a place added by a long press gets a pin, and has 0 views in My places', a
   await expect(getPreviewCard(page)).toContainText('3–8 m');
   await app.restart('/my-places');
   const statistics = page.getByRole('group', { name: 'Long Press Cove' });
-  await expect(statistics).toContainText(/0\s*Views, 7 d\s*0\s*Views, 30 d/);
+  await expect(statistics).toContainText(/Views, 7 d\s*0\s*Views, 30 d\s*0/);
 });
 
 test('the water filter leaves only places with water, and Reset shows all', async ({
