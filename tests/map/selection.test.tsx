@@ -11,7 +11,7 @@ import { enqueueWrite } from '@/sync/actions';
 import { MEMBER } from '../../dev/memory-server/accounts';
 import { getLastMapMessage, getMapPinNames, sendFromMapPage } from '../support/chart';
 import { BOAT, panMapTo, pressButton, renderMap } from '../support/map';
-import { goOffline } from '../support/network';
+import { goOffline, sentRequests } from '../support/network';
 import { advanceTime } from '../support/render';
 
 const ABELIKE_BAY = { lat: 38.6715, lon: 20.7903 };
@@ -199,4 +199,19 @@ test('the layers sheet leads to the saved areas', async () => {
   await pressButton('Saved areas');
 
   await waitFor(() => expect(screen).toHavePathname('/saved-areas'));
+});
+
+test('the layers sheet offers to save the area in view', async () => {
+  await renderMap();
+  await panMapTo({ lat: 38.5, lon: 20.5 });
+  await pressButton(/^Map style/);
+
+  sentRequests.length = 0;
+
+  await pressButton('Save this area');
+
+  await waitFor(() => {
+    const boxes = sentRequests.map(({ url }) => url.searchParams.get('bbox'));
+    expect(boxes).toContainEqual(expect.stringMatching(/^20\.4\d*,38\.4\d*,20\.6\d*,38\.6/));
+  });
 });

@@ -45,7 +45,9 @@ export function PlacePreview({ place }: { place: PlaceSummary }) {
         style={styles.content}
       >
         <View style={styles.summary}>
-          <PlacePicture key={place.id} place={place} />
+          <View aria-hidden>
+            <PlacePicture key={place.id} place={place} />
+          </View>
           <View style={layoutStyles.fill}>
             <Text
               variant={isCompact ? 'rowTitle' : 'heading'}
