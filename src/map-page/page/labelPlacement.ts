@@ -28,7 +28,7 @@ function getCenterOffset({ width, height, gap }: LabelRequest, side: Side): Poin
 
 /**
  * Returns the offset from the anchor to the centre of the label, and appends its box to
- * `occupiedBoxes`. Returns null when every side collides. A side inside `view` is preferred.
+ * `occupiedBoxes`. Returns null when every side collides. The side that `view` clips least wins.
  */
 export function placeLabel(request: LabelRequest, occupiedBoxes: Box[], view: Box): Point | null {
   const { anchor, width, height } = request;
@@ -39,8 +39,11 @@ export function placeLabel(request: LabelRequest, occupiedBoxes: Box[], view: Bo
       return { offset, center, box: createBox(center, width, height) };
     })
     .filter(({ box }) => !occupiedBoxes.some((other) => intersectsBox(box, other)));
-  const choice =
-    options.find(({ box }) => box.left >= view.left && box.right <= view.right) ?? options[0];
+  const getOverflow = ({ left, right }: Box) => Math.max(0, view.left - left, right - view.right);
+  // The sort is stable, so the order of `sides` decides among those that fit.
+  const [choice] = options.sort(
+    (first, second) => getOverflow(first.box) - getOverflow(second.box),
+  );
   if (!choice) return null;
   occupiedBoxes.push(createBox(choice.center, width + 2 * LABEL_PADDING, height + LABEL_PADDING));
   return choice.offset;
