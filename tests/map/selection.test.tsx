@@ -145,7 +145,7 @@ describe('adding a place', () => {
 
     await pressButton('Add a place');
 
-    expect(screen).toHaveSearchParams({ lat: '38.70000', lon: '20.75500' });
+    expect(screen).toHavePathnameWithParams('/places/new?lat=38.70000&lon=20.75500');
   });
 
   test('the plus button uses the map centre while the boat is out of view', async () => {

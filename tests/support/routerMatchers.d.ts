@@ -3,5 +3,6 @@ declare namespace jest {
   interface Matchers<R> {
     toHavePathname(pathname: string): R;
     toHavePathnameWithParams(pathnameWithParams: string): R;
+    toHaveSearchParams(params: Record<string, unknown>): R;
   }
 }
