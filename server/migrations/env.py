@@ -2,10 +2,13 @@ from alembic import context
 from geoalchemy2 import alembic_helpers
 from sqlalchemy import NullPool, create_engine
 
-from roadstead.config import Settings
+from roadstead.config import load_settings
+from roadstead.database import exit_on_database_error
 from roadstead.models import metadata
 
-with create_engine(Settings().database_url, poolclass=NullPool).connect() as connection:
+engine = create_engine(load_settings().database_url, poolclass=NullPool)
+
+with exit_on_database_error(), engine.connect() as connection:
     context.configure(
         connection=connection,
         target_metadata=metadata,

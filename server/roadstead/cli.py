@@ -4,8 +4,8 @@ import typer
 
 import roadstead.models  # noqa: F401
 from roadstead.auth.service import find_user_by_email
-from roadstead.config import Settings
-from roadstead.database import Database
+from roadstead.config import load_settings
+from roadstead.database import Database, exit_on_database_error
 from roadstead.forum.seed import seed_categories
 from roadstead.groups.seed import seed_groups
 from roadstead.guides.seed import seed_guides
@@ -13,13 +13,14 @@ from roadstead.imports.command import import_places
 from roadstead.imports.seed import seed_places
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
-app.command("import-places")(import_places)
+app.command("import-places")(exit_on_database_error()(import_places))
 
 
 @app.command("seed")
+@exit_on_database_error()
 def seed_database() -> None:
     """Load places, guides, groups and forum categories. Safe to repeat; keeps every edit."""
-    with Database(Settings()).begin_transaction() as session:
+    with Database(load_settings()).begin_transaction() as session:
         seed_places(session)
         seed_guides(session)
         seed_groups(session)
@@ -28,9 +29,10 @@ def seed_database() -> None:
 
 
 @app.command("grant-moderator")
+@exit_on_database_error()
 def grant_moderator(email: str) -> None:
     """Make the member with this verified email address a moderator."""
-    with Database(Settings()).begin_transaction() as session:
+    with Database(load_settings()).begin_transaction() as session:
         user = find_user_by_email(session, email)
         if user is None:
             raise typer.BadParameter(f"No account has the address {email}. Sign up first.")

@@ -1,5 +1,6 @@
 """The connection pool and the transaction that spans a request."""
 
+import sys
 from collections.abc import AsyncIterator, Iterator
 from contextlib import asynccontextmanager, contextmanager
 from typing import Annotated
@@ -7,11 +8,14 @@ from typing import Annotated
 import anyio
 from fastapi import Depends, Request
 from fastapi.concurrency import contextmanager_in_threadpool
+from psycopg.errors import InsufficientPrivilege, UndefinedColumn, UndefinedTable
+from sqlalchemy.exc import DBAPIError, OperationalError
 from sqlmodel import Session, create_engine
 
 from roadstead.config import Settings
 
 CONNECT_TIMEOUT_SECONDS = 5
+OUTDATED_SCHEMA_MESSAGE = "The database schema is missing or outdated. Run: alembic upgrade head"
 
 
 class Database:
@@ -48,6 +52,23 @@ class Database:
             contextmanager_in_threadpool(self.begin_transaction()) as session,
         ):
             yield session
+
+
+def is_schema_outdated(error: DBAPIError) -> bool:
+    return isinstance(error.orig, UndefinedTable | UndefinedColumn)
+
+
+@contextmanager
+def exit_on_database_error() -> Iterator[None]:
+    """End a command with one line, for the errors that an operator can correct."""
+    try:
+        yield
+    except DBAPIError as error:
+        if is_schema_outdated(error):
+            sys.exit(OUTDATED_SCHEMA_MESSAGE)
+        if isinstance(error, OperationalError) or isinstance(error.orig, InsufficientPrivilege):
+            sys.exit(f"Cannot use DATABASE_URL: {str(error.orig).splitlines()[0]}")
+        raise
 
 
 async def get_database(request: Request) -> Database:

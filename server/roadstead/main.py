@@ -1,13 +1,8 @@
 """ASGI entry point: `uvicorn roadstead.main:app`."""
 
-import logging
-
 from roadstead.application import create_app
-from roadstead.config import Settings
+from roadstead.config import load_settings
+from roadstead.logs import configure_logging
 
-logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
-logging.getLogger("roadstead").setLevel(logging.INFO)
-# Uvicorn's access log holds full URLs. AccessLogMiddleware replaces it.
-logging.getLogger("uvicorn.access").disabled = True
-
-app = create_app(Settings())
+configure_logging()
+app = create_app(load_settings())

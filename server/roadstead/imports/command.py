@@ -8,7 +8,7 @@ from rich.console import Console
 from rich.progress import track
 from sqlmodel import Session
 
-from roadstead.config import Settings
+from roadstead.config import load_settings
 from roadstead.database import Database
 from roadstead.imports.readers.files import read_source_file
 from roadstead.imports.records import ImportFileError, SourceRecord
@@ -75,7 +75,7 @@ def import_records(
 ) -> list[RecordResult]:
     """Import in one transaction. A dry run does the same work but never commits."""
     console = Console(stderr=True)
-    engine = Database(Settings()).engine
+    engine = Database(load_settings()).engine
     with Session(engine) as session:
         importer = PlaceImporter(session, options)
         progress = track(records, "Importing", console=console, disable=not console.is_terminal)
