@@ -1,5 +1,6 @@
 """Daily jobs, run once however many workers there are."""
 
+import logging
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from datetime import UTC, date
@@ -16,6 +17,8 @@ from roadstead.jobs.models import JobRun
 from roadstead.rate_limits.service import delete_expired_counters
 from roadstead.statistics.rollup import roll_up_views
 
+logger = logging.getLogger(__name__)
+
 Job = Callable[[Session], None]
 
 DAILY_JOBS: list[Job] = [
@@ -27,16 +30,25 @@ DAILY_JOBS: list[Job] = [
 
 
 def run_job_once(database: Database, job: Job, day: date) -> None:
-    """Claim `day` and run `job` in one transaction, so that a failure releases the claim."""
-    with database.begin_transaction() as session:
+    """Run `job` unless a worker has completed it on `day`.
+
+    The claim has its own transaction, which ends after the job. Other workers wait on its insert,
+    and a failure releases it even if the job has committed part of its work.
+    """
+    with database.begin_transaction() as claim_session:
         claim = insert(JobRun).values(job_name=job.__name__, day=day).on_conflict_do_nothing()
-        if session.exec(claim.returning(col(JobRun.day))).first():
-            job(session)
+        if claim_session.exec(claim.returning(col(JobRun.day))).first():
+            with database.begin_transaction() as job_session:
+                job(job_session)
+            logger.info("Job %s completed", job.__name__)
 
 
 def run_daily_jobs(database: Database) -> None:
     for job in DAILY_JOBS:
-        run_job_once(database, job, get_current_time().date())
+        try:
+            run_job_once(database, job, get_current_time().date())
+        except Exception:  # One job's failure must not keep the others from running.
+            logger.exception("Job %s failed", job.__name__)
 
 
 @contextmanager
