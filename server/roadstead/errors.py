@@ -1,7 +1,6 @@
 """Typed errors and their translation to the `{code, message, fieldErrors}` response."""
 
 import logging
-import traceback
 from collections.abc import Mapping
 from http import HTTPStatus
 from typing import Any
@@ -10,14 +9,18 @@ from fastapi import FastAPI, Request
 from fastapi.encoders import jsonable_encoder
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from psycopg.errors import ForeignKeyViolation
 from sqlalchemy.exc import DataError, DBAPIError, OperationalError
+from sqlalchemy.orm.exc import StaleDataError
 from starlette.exceptions import HTTPException
 
+from roadstead.database import OUTDATED_SCHEMA_MESSAGE, is_schema_outdated
 from roadstead.schemas import ResponseSchema
 
 logger = logging.getLogger(__name__)
 
 RETRY_AFTER_UNAVAILABLE_SECONDS = 5
+CONCURRENT_DELETION_MESSAGE = "A concurrent request deleted a row that this request uses"
 
 
 class FieldError(ResponseSchema):
@@ -117,6 +120,13 @@ class UnavailableError(ApiError):
         self.headers["Retry-After"] = str(RETRY_AFTER_UNAVAILABLE_SECONDS)
 
 
+class StorageUnavailableError(UnavailableError):
+    default_code = "storage_unavailable"
+
+    def __init__(self) -> None:
+        super().__init__("The server's disk is full or not writable")
+
+
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
@@ -136,6 +146,10 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
+        # FastAPI reports an upload that it cannot buffer on disk as a 400, which is not retried.
+        if isinstance(error.__cause__, OSError):
+            logger.error("Cannot buffer an upload in TMPDIR: %s", error.__cause__.strerror)
+            return StorageUnavailableError().build_response()
         api_error = ApiError(error.detail, code=HTTPStatus(error.status_code).name.lower())
         api_error.status_code = error.status_code
         api_error.headers.update(error.headers or {})
@@ -144,6 +158,10 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(DBAPIError)
     async def handle_database_error(_: Request, error: DBAPIError) -> JSONResponse:
         return translate_database_error(error).build_response()
+
+    @app.exception_handler(StaleDataError)
+    async def handle_stale_row(_: Request, __: StaleDataError) -> JSONResponse:
+        return ConflictError(CONCURRENT_DELETION_MESSAGE).build_response()
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:
@@ -161,8 +179,12 @@ def translate_database_error(error: DBAPIError) -> ApiError:
     if isinstance(error, OperationalError) or error.connection_invalidated:
         logger.warning("Database unavailable: %s", error_type)
         return UnavailableError("The database is unavailable")
+    if is_schema_outdated(error):
+        logger.error("%s (%s)", OUTDATED_SCHEMA_MESSAGE, error_type)
+        return UnavailableError(OUTDATED_SCHEMA_MESSAGE)
+    if isinstance(error.orig, ForeignKeyViolation):
+        return ConflictError(CONCURRENT_DELETION_MESSAGE)
     if isinstance(error, DataError):
         return InvalidInputError("A value contains a NUL character or is out of range")
-    stack = "".join(traceback.format_tb(error.__traceback__))
-    logger.error("Database error %s in statement: %s\n%s", error_type, error.statement, stack)
+    logger.error("Database error in statement: %s", error.statement, exc_info=error)
     return ApiError("Internal server error")

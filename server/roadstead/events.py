@@ -78,7 +78,7 @@ class EventBroker:
         while True:
             try:
                 await self._listen_for_notifications()
-            except psycopg.OperationalError as error:
+            except psycopg.Error as error:
                 logger.warning("Event listener disconnected: %s", type(error).__name__)
             self._is_listening.clear()
             for queues in self._queues.values():

@@ -3,6 +3,7 @@
 import secrets
 from datetime import timedelta
 
+from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session
 
 from roadstead.auth.hashing import hash_secret
@@ -16,14 +17,14 @@ MAX_CODE_ATTEMPTS = 5
 def create_code(session: Session, user: User, purpose: CodePurpose) -> str:
     """Return a new code, which replaces the user's earlier code for `purpose`."""
     code = f"{secrets.randbelow(10**6):06d}"
-    session.merge(
-        EmailCode(
-            user_id=user.id,
-            purpose=purpose,
-            code_hash=hash_secret(code),
-            attempt_count=0,
-            expires_at=get_current_time() + timedelta(minutes=CODE_LIFETIME_MINUTES),
-        )
+    values = {
+        "code_hash": hash_secret(code),
+        "attempt_count": 0,
+        "expires_at": get_current_time() + timedelta(minutes=CODE_LIFETIME_MINUTES),
+    }
+    statement = insert(EmailCode).values(user_id=user.id, purpose=purpose, **values)
+    session.exec(
+        statement.on_conflict_do_update(index_elements=["user_id", "purpose"], set_=values)
     )
     return code
 

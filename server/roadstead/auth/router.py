@@ -39,6 +39,11 @@ def enforce_rate_limit(session: Session, limit: RateLimit, subject: str) -> None
     session.commit()
 
 
+def enforce_mail_limits(session: Session, client_ip: str, email: str) -> None:
+    enforce_rate_limit(session, MAILS_PER_IP, client_ip)
+    enforce_rate_limit(session, MAILS_PER_EMAIL, email)
+
+
 def redeem_code(session: Session, email: str, purpose: CodePurpose, code: str) -> User:
     user = service.find_user_by_email(session, email)
     if user is None or not consume_code(session, user, purpose, code):
@@ -96,8 +101,7 @@ def resend_verification_code(
     tasks: BackgroundTasks,
 ) -> None:
     """Answers the same whether or not the address has an account."""
-    enforce_rate_limit(session, MAILS_PER_IP, client_ip)
-    enforce_rate_limit(session, MAILS_PER_EMAIL, body.email)
+    enforce_mail_limits(session, client_ip, body.email)
     user = service.find_user_by_email(session, body.email)
     if user is not None and not user.is_email_verified:
         code = create_code(session, user, "verify")
@@ -113,8 +117,7 @@ def request_password_reset(
     tasks: BackgroundTasks,
 ) -> None:
     """Answers the same whether or not the address has an account."""
-    enforce_rate_limit(session, MAILS_PER_IP, client_ip)
-    enforce_rate_limit(session, MAILS_PER_EMAIL, body.email)
+    enforce_mail_limits(session, client_ip, body.email)
     user = service.find_user_by_email(session, body.email)
     if user is not None:
         code = create_code(session, user, "reset")

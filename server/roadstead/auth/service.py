@@ -43,7 +43,9 @@ def create_user(session: Session, email: str, password: str, display_name: str) 
 
 
 def authenticate_user(session: Session, email: str, password: str) -> User:
-    user = find_user_by_email(session, email)
+    # The lock makes a concurrent password reset wait, so that it also revokes this sign-in's token.
+    statement = select(User).where(User.email == email.lower()).with_for_update(read=True)
+    user = session.exec(statement).first()
     is_match = verify_password(user.password_hash if user else get_dummy_password_hash(), password)
     if user is None or not is_match:
         raise UnauthorizedError("email or password is incorrect", code="invalid_credentials")

@@ -11,7 +11,7 @@ from sqlalchemy.orm import SessionTransaction
 from sqlmodel import Session, exists, or_, select
 
 from roadstead.auth.models import User
-from roadstead.errors import UnavailableError
+from roadstead.errors import StorageUnavailableError
 from roadstead.media.images import ProcessedImage
 from roadstead.media.models import Media
 
@@ -49,9 +49,7 @@ class ImageStore:
             )
         except OSError as error:
             logger.error("Cannot write to MEDIA_DIRECTORY: %s", error.strerror)
-            raise UnavailableError(
-                "The media volume is full or not writable", code="storage_unavailable"
-            ) from error
+            raise StorageUnavailableError from error
         return key
 
     def release_image(self, key: str) -> None:

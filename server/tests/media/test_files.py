@@ -112,3 +112,11 @@ def test_failed_delete_keeps_the_files(client, settings, member, photo):
         client.delete(f"/media/{photo['id']}", headers=member.headers)
 
     assert count_files(settings) == 2
+
+
+def test_full_temporary_directory_gives_a_retryable_error(client, member, place):
+    error = OSError(errno.ENOSPC, "No space left on device")
+    with patch("tempfile.SpooledTemporaryFile.write", side_effect=error):
+        response = post_photo(client, member, place)
+
+    assert (response.status_code, response.json()["code"]) == (503, "storage_unavailable")
