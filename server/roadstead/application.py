@@ -3,6 +3,7 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
+from typing import Any
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
@@ -25,6 +26,7 @@ from roadstead.jobs.scheduler import run_scheduler
 from roadstead.media.router import router as media_router
 from roadstead.middleware import AccessLogMiddleware, BodyLimitResponseMiddleware
 from roadstead.moderation.router import router as moderation_router
+from roadstead.openapi import mark_optional_tokens
 from roadstead.places.router import router as places_router
 from roadstead.profile.router import router as profile_router
 from roadstead.reviews.router import router as reviews_router
@@ -57,6 +59,11 @@ ROUTERS = [
 
 
 class Application(FastAPI):
+    def openapi(self) -> dict[str, Any]:
+        document = super().openapi()
+        mark_optional_tokens(document, self.routes)
+        return document
+
     def build_middleware_stack(self) -> ASGIApp:
         """Wrap the whole stack: `add_middleware` would not see the 413 and 500 responses."""
         return AccessLogMiddleware(

@@ -42,7 +42,9 @@ from roadstead.schemas import Id
 
 # Private, so that no shared cache serves a photo after it is hidden.
 IMAGE_CACHE_CONTROL = "private, max-age=2592000, immutable"
-JPEG_RESPONSES: dict[int | str, dict[str, Any]] = {200: {"content": {"image/jpeg": {}}}}
+JPEG_RESPONSES: dict[int | str, dict[str, Any]] = {
+    200: {"content": {"image/jpeg": {"schema": {"type": "string", "format": "binary"}}}}
+}
 
 # OpenAPI allows one parameter name per path template, so GET and DELETE share `reference`.
 StorageKey = Annotated[str, Path(alias="reference", pattern=KEY_PATTERN, description="Storage key")]
