@@ -88,10 +88,15 @@ def load_log(session: Session, cursor: str | None) -> ModerationLog:
     is_member_target = and_(
         ModerationAction.target_type == "user", member.id == ModerationAction.target_id
     )
+    is_kept_place = and_(
+        ModerationAction.action == "merge", Place.id == ModerationAction.related_id
+    )
     statement = (
-        select(ModerationAction, User, member)
+        select(ModerationAction, User, member, Place.name)
+        .select_from(ModerationAction)
         .outerjoin(User, col(User.id) == ModerationAction.moderator_id)
         .outerjoin(member, is_member_target)
+        .outerjoin(Place, is_kept_place)
     )
     statement = limit_to_page(
         statement, col(ModerationAction.created_at), col(ModerationAction.id), cursor
@@ -99,7 +104,7 @@ def load_log(session: Session, cursor: str | None) -> ModerationLog:
     rows, next_cursor = split_page(
         session.exec(statement).all(), lambda row: (row[0].created_at, row[0].id)
     )
-    items = load_items(session, ((entry.target_type, entry.target_id) for entry, _, _ in rows))
+    items = load_items(session, ((entry.target_type, entry.target_id) for entry, *_ in rows))
     return ModerationLog(
         items=[
             ModerationLogEntry(
@@ -109,9 +114,10 @@ def load_log(session: Session, cursor: str | None) -> ModerationLog:
                 item=items.get((entry.target_type, entry.target_id)),
                 member=serialize_author(user) if entry.target_type == "user" else None,
                 related_id=entry.related_id,
+                kept_place_name=kept_place_name,
                 created_at=entry.created_at,
             )
-            for entry, moderator, user in rows
+            for entry, moderator, user, kept_place_name in rows
         ],
         next_cursor=next_cursor,
     )

@@ -97,6 +97,7 @@ class ModerationLogEntry(ResponseSchema):
     item: ModeratedItem | None = Field(description="Null for a member, or once it is deleted")
     member: Author | None = Field(description="The member that a suspension concerns")
     related_id: Id | None
+    kept_place_name: str | None = Field(description="The place that a merge kept")
     created_at: datetime
 
 
