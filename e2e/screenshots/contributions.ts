@@ -74,6 +74,12 @@ test('a place that is loading, failed, missing or offline', async ({ app, page, 
   await waitForText(page, 'This place is not on the map');
   await capture('not-found');
 
+  await app.failRequests(/\/(media|reviews)$/);
+  await app.restart(await findPlacePath('Dessimi Bay sample'));
+  await waitForText(page, 'warnings for this place could not be loaded');
+  await capture('warnings-failed');
+  await app.restoreRequests();
+
   await app.restart(await findPlacePath('Port Atheni sample'));
   await waitForText(page, 'lost its marker');
   await page.waitForLoadState('networkidle');
@@ -85,6 +91,9 @@ test('a place that is loading, failed, missing or offline', async ({ app, page, 
   await capture('offline-partial');
   await scrollPlaceTo(page, getHeading(page, 'Sailors’ notes'));
   await capture('offline-partial-reviews');
+  await getButton(page, /3 warnings here/).click();
+  await waitForText(page, 'No connection');
+  await capture('warnings-offline');
   await app.restart('/places/999999');
   await waitForText(page, 'No connection');
   await capture('offline-unknown');
@@ -134,6 +143,12 @@ test('writing a review', async ({ app, page, capture }) => {
   await app.goOnline();
   await waitForText(page, 'Not sent');
   await capture('review-rejected');
+
+  const hiddenPage = { items: [], nextPage: null, viewerReview: null, isViewerReviewHidden: true };
+  await app.stubRequests(/\/reviews$/, hiddenPage);
+  await app.restart(await findPlacePath('Kapali Cove sample'));
+  await scrollPlaceTo(page, page.getByText('Your review is hidden'));
+  await capture('review-hidden');
 });
 
 test('adding a note, a warning and a photo', async ({ app, page, capture }) => {
