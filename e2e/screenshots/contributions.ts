@@ -99,6 +99,17 @@ test('a place that is loading, failed, missing or offline', async ({ app, page, 
   await capture('offline-unknown');
 });
 
+test('a place that is not sent yet', async ({ app, page, capture }) => {
+  await app.open('/places/new?lat=38.6305&lon=20.7565', { member: await createMember() });
+  await getButton(page, 'Next').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Fig Tree Cove');
+  await getButton(page, 'Next').click();
+  await app.goOffline();
+  await getButton(page, 'Save place').click();
+  await waitForText(page, 'Only you can see this place');
+  await capture('place-pending');
+});
+
 test('warnings', async ({ app, page, capture }) => {
   await app.open(await findPlacePath('Tobago Cays sample'), { member: await signInSampleMember() });
   await waitForText(page, '1 more warning');

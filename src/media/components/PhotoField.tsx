@@ -67,7 +67,11 @@ export function PhotoField({ control, isOptional }: PhotoFieldProps) {
     >
       {field.value ? (
         <View>
-          <UnsentPhoto photoPath={field.value} alt={t('form.chosenPhoto')} style={styles.preview} />
+          <UnsentPhoto
+            photoPath={field.value}
+            accessibilityLabel={t('form.chosenPhoto')}
+            style={styles.preview}
+          />
           <View style={styles.removeButton}>
             <FloatingButton
               icon="trash-can-outline"

@@ -44,7 +44,7 @@ export function PhotoThumbnail({ storageKey, style, fallback }: PhotoThumbnailPr
         testID="photo-thumbnail"
         source={uri}
         recyclingKey={storageKey}
-        alt=""
+        accessibilityLabel=""
         transition={FADE_DURATION_MS}
         onError={() => setFailedAttemptKey(attemptKey)}
         style={StyleSheet.absoluteFill}

@@ -4,5 +4,5 @@ import { useFileUri } from '@/media/hooks/useFileUri';
 
 /** A photo that exists only in the file store. */
 export function UnsentPhoto({ photoPath, ...imageProps }: ImageProps & { photoPath: string }) {
-  return <Image alt="" {...imageProps} source={useFileUri(photoPath)} />;
+  return <Image accessibilityLabel="" {...imageProps} source={useFileUri(photoPath)} />;
 }

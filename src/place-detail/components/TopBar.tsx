@@ -7,15 +7,7 @@ import { FavouriteButton } from '@/favourites/components/FavouriteButton';
 import { exportPlaceAsGpx } from '@/favourites/gpxExport';
 import { copyCoordinates, shareCoordinates } from '@/place-detail/sharing';
 import type { PlaceSummary } from '@/places/types';
-import {
-  ActionMenu,
-  FloatingButton,
-  goBack,
-  IconButton,
-  layoutStyles,
-  ScreenHeader,
-  spacing,
-} from '@/ui';
+import { ActionMenu, FloatingButton, goBack, layoutStyles, ScreenHeader, spacing } from '@/ui';
 
 interface TopBarProps {
   place: PlaceSummary;
@@ -28,29 +20,20 @@ export function TopBar({ place, isCollapsed }: TopBarProps) {
   const { t } = useTranslation(['placeDetail', 'common', 'favourites']);
   const insets = useSafeAreaInsets();
   const [isShareMenuOpen, setIsShareMenuOpen] = useState(false);
-  const shareButtonProps = {
-    icon: 'export-variant',
-    label: t('share.title'),
-    onPress: () => setIsShareMenuOpen(true),
-  } as const;
 
   return (
     <View style={styles.bar}>
       {isCollapsed ? (
-        <ScreenHeader
-          title={place.name}
-          trailing={
-            <>
-              <IconButton {...shareButtonProps} />
-              <FavouriteButton place={place} />
-            </>
-          }
-        />
+        <ScreenHeader title={place.name} trailing={<FavouriteButton place={place} />} />
       ) : (
         <View style={[styles.buttons, { paddingTop: insets.top + spacing.xs }]}>
           <FloatingButton icon="chevron-left" label={t('common:actions.back')} onPress={goBack} />
           <View style={layoutStyles.row}>
-            <FloatingButton {...shareButtonProps} />
+            <FloatingButton
+              icon="export-variant"
+              label={t('share.title')}
+              onPress={() => setIsShareMenuOpen(true)}
+            />
             <FavouriteButton place={place} variant="floating" />
           </View>
         </View>

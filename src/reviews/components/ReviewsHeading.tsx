@@ -27,7 +27,7 @@ export function ReviewsHeading({ place, reviews }: ReviewsHeadingProps) {
     >
       <ListStatus
         status={status}
-        isEmpty={rows.length === 0}
+        isEmpty={rows.length === 0 && !hasOwnReview}
         emptyMessage={t('empty')}
         offlineMessage={t('notStored')}
         onRetry={query.refetch}
