@@ -33,7 +33,7 @@ PALETTES: dict[Light, Palette] = {
         sea=("#0F6CA3", "#17A9BC", "#86E3D2"),
         hills=("#9DBFD0", "#5F9679", "#2F6B4B"),
         sun="#FFFDF0",
-        sun_y=330,
+        sun_y=520,
         hull="#FFFFFF",
         walls=("#FFFFFF", "#F8EBD0", "#F5CFA5", "#EFB8A2"),
     ),
