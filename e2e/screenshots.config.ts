@@ -13,11 +13,17 @@ if (!(deviceName in VIEWPORTS)) {
   throw new Error(`SCREENSHOT_DEVICE is "${deviceName}". Use phone, small or tablet.`);
 }
 
+const fontScale = Number(process.env.SCREENSHOT_FONT_SCALE || 1);
+if (!(fontScale > 0)) {
+  const value = process.env.SCREENSHOT_FONT_SCALE;
+  throw new Error(`SCREENSHOT_FONT_SCALE is "${value}". Use a positive number, such as 1.5.`);
+}
+
 export default defineConfig(baseConfig, {
   testDir: 'screenshots',
   testMatch: '*.ts',
   timeout: 240_000,
-  metadata: { hasSampleData: true, deviceName },
+  metadata: { hasSampleData: true, deviceName, fontScale },
   use: {
     viewport: VIEWPORTS[deviceName],
     deviceScaleFactor: 2,

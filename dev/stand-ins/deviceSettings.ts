@@ -9,6 +9,8 @@ export type DeviceSettings = {
   isPhotoAccessAllowed: boolean;
   canCall: boolean;
   freeBytes: number;
+  /** The system text size, where 1.5 is 150%. It is read when the page loads. */
+  fontScale: number;
 };
 
 /** What the app asked the simulated phone to do since the page loaded. */
@@ -36,4 +38,5 @@ export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
   isPhotoAccessAllowed: true,
   canCall: true,
   freeBytes: 8 * 1024 ** 3,
+  fontScale: 1,
 };

@@ -48,7 +48,10 @@ export class PreviewApp {
   /** The page inside the WebView. */
   readonly map: FrameLocator;
 
-  constructor(readonly page: Page) {
+  constructor(
+    readonly page: Page,
+    private readonly fontScale = 1,
+  ) {
     this.map = page.frameLocator('iframe:visible');
   }
 
@@ -58,7 +61,7 @@ export class PreviewApp {
     await this.page.goto(previewUrl + BLANK_PAGE_PATH);
     await this.page.evaluate(
       (items) => Object.entries(items).forEach(([key, value]) => localStorage.setItem(key, value)),
-      createStorageItems(options),
+      createStorageItems({ ...options, device: { fontScale: this.fontScale, ...options.device } }),
     );
     await this.page.goto(previewUrl + path);
   }

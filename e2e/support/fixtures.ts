@@ -11,11 +11,11 @@ type Fixtures = {
 };
 
 export const test = base.extend<Fixtures>({
-  async createApp({ context }, use) {
+  async createApp({ context }, use, { config }) {
     const uncaughtErrors: string[] = [];
     await use((page) => {
       page.on('pageerror', (error) => uncaughtErrors.push(error.stack ?? error.message));
-      return new PreviewApp(page);
+      return new PreviewApp(page, config.metadata.fontScale);
     });
     await context.unrouteAll({ behavior: 'ignoreErrors' });
     expect(uncaughtErrors, 'uncaught errors in the app').toEqual([]);

@@ -41,15 +41,16 @@ export const test = base.extend<{
   capture(name: string): Promise<void>;
 }>({
   async capture({ page }, use, { file, config }) {
-    const { deviceName } = config.metadata;
-    const suffix = deviceName === 'phone' ? '' : `-${deviceName}`;
+    const { deviceName, fontScale } = config.metadata;
+    const deviceSuffix = deviceName === 'phone' ? '' : `-${deviceName}`;
+    const fontSuffix = fontScale === 1 ? '' : `-text${Math.round(fontScale * 100)}`;
     const outputDirectory = path.join(ROOT_DIRECTORY, 'screenshots', path.basename(file, '.ts'));
     mkdirSync(outputDirectory, { recursive: true });
 
     await use(async (name) => {
       for (const colorScheme of ['light', 'dark'] as const) {
         await page.emulateMedia({ colorScheme });
-        const fileName = `${name}${suffix}-${colorScheme}.png`;
+        const fileName = `${name}${deviceSuffix}${fontSuffix}-${colorScheme}.png`;
         writeFileSync(path.join(outputDirectory, fileName), await takeSettledScreenshot(page));
         if (process.env.CHECK_ACCESSIBILITY) {
           expect.soft(await findSeriousViolations(page), fileName).toEqual([]);
