@@ -21,7 +21,12 @@ function PhotoPager(props: PhotoViewerProps): ReactElement {
         })}
         onScroll={({ nativeEvent }) => setIndex(Math.round(nativeEvent.contentOffset.x / width))}
         renderItem={({ item }) => (
-          <Image source={item} alt="" contentFit="contain" style={{ width, height }} />
+          <Image
+            source={item}
+            accessibilityLabel=""
+            contentFit="contain"
+            style={{ width, height }}
+          />
         )}
       />
       <View style={styles.header}>{props.renderHeader(index)}</View>

@@ -24,13 +24,13 @@ async function takeSettledScreenshot(page: Page): Promise<Buffer> {
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
   await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
-  const { violations } = await page.evaluate(() =>
-    (window as unknown as { axe: typeof Axe }).axe.run({
-      iframes: false,
-      // Only react-native-web gives a Modal the dialog role, and the sheet library cannot name it.
-      rules: { 'aria-dialog-name': { enabled: false } },
-    }),
-  );
+  const { violations } = await page.evaluate(() => {
+    const { axe } = window as unknown as { axe: typeof Axe };
+    // Only react-native-web gives a Modal the dialog role, and ActionSheet passes it no label.
+    const selector = '[role="alertdialog"], [role="dialog"]:not([data-testid="sheet"])';
+    axe.configure({ rules: [{ id: 'aria-dialog-name', selector }] });
+    return axe.run({ iframes: false });
+  });
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));

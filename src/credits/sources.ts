@@ -17,6 +17,7 @@ export const CREDIT_SECTIONS = [
       { key: 'geoNames', url: 'https://www.geonames.org/about.html' },
       { key: 'worldPortIndex', url: 'https://msi.nga.mil/Publications/WPI' },
       { key: 'timeZones', url: 'https://github.com/evansiroky/timezone-boundary-builder' },
+      { key: 'cldr', url: 'https://cldr.unicode.org/' },
     ],
   },
   {

@@ -18,7 +18,7 @@ const TEXT_PAIRS: Pair[] = [
   ...combineColors(['textPrimary'], ['border', 'surfaceRaised']),
   ...combineColors(['onMarker'], ['anchorage', 'marina', 'port']),
   ...combineColors(['chartLabel'], ['chartLand', 'chartWater']),
-  ...combineColors(['chartSeaLabel'], ['chartWater', 'chartDeepWater']),
+  ...combineColors(['chartSeaLabel'], ['chartWater']),
   ['onAccent', 'accent'],
   ['onWarning', 'warning'],
   ['onInverseSurface', 'inverseSurface'],

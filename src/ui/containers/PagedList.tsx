@@ -3,6 +3,7 @@ import { type Ref, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { ListCell } from '@/ui/containers/ListCell';
 import { Button } from '@/ui/controls/Button';
 import { Text } from '@/ui/display/Text';
 import {
@@ -100,6 +101,7 @@ export function PagedList<Item>({
       onEndReachedThreshold={0.5}
       onEndReached={handleEndReached}
       refreshControl={refreshControl}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={ItemGap}
       ListFooterComponent={
         <LoadMoreFooter

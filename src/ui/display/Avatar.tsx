@@ -40,7 +40,12 @@ export function Avatar({ name, uri, size = 40 }: AvatarProps) {
         {getInitials(name)}
       </Text>
       {uri ? (
-        <Image source={{ uri }} recyclingKey={uri} alt="" style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri }}
+          recyclingKey={uri}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
       ) : null}
     </View>
   );

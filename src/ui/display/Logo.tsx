@@ -7,7 +7,7 @@ export function Logo({ size = 56 }: { size?: number }) {
   return (
     <Image
       aria-hidden
-      alt=""
+      accessibilityLabel=""
       source={require('@/assets/icon.png')}
       style={{ width: size, height: size, borderRadius: size * CORNER_RADIUS_RATIO }}
     />

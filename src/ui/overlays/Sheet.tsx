@@ -68,6 +68,7 @@ function MountedSheet({
   return (
     <ActionSheet
       ref={sheetRef}
+      testIDs={{ modal: 'sheet' }}
       gestureEnabled
       drawUnderStatusBar={false}
       overlayColor={isDimmed ? colors.scrim : 'transparent'}

@@ -38,7 +38,6 @@ const lightColors = {
   onInverseSurface: '#FFFFFF',
   scrim: 'rgba(6, 16, 23, 0.45)',
   chartWater: '#C3E1F3',
-  chartDeepWater: '#B0D4EC',
   chartLand: '#F4E7BD',
   chartShoreline: '#4D4A3C',
   chartLabel: '#0F2230',
@@ -72,7 +71,6 @@ const darkColors: Colors = {
   onInverseSurface: '#0F2230',
   scrim: 'rgba(0, 0, 0, 0.6)',
   chartWater: '#0F2B3F',
-  chartDeepWater: '#0B2132',
   chartLand: '#3A3D33',
   chartShoreline: '#9A9678',
   chartLabel: '#E8EFF3',
@@ -95,7 +93,8 @@ export const shadowsByScheme: Record<ColorScheme, Shadows> = {
   },
   dark: {
     raised: '0px 1px 3px rgba(0, 0, 0, 0.4)',
-    floating: '0px 3px 14px rgba(0, 0, 0, 0.55)',
+    // A shadow is invisible on dark water, so a 1 px outline separates the control from the map.
+    floating: '0px 0px 0px 1px rgba(155, 173, 185, 0.4), 0px 3px 14px rgba(0, 0, 0, 0.55)',
   },
 };
 
