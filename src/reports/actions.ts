@@ -1,45 +1,53 @@
 import { api, unwrap } from '@/api/client';
 import { getErrorMessage } from '@/api/errorMessages';
-import { invalidateMemberQueries } from '@/reports/invalidation';
 import { i18n } from '@/i18n';
 import { getAdapters } from '@/platform/adapters';
+import { invalidateMemberQueries } from '@/reports/invalidation';
+import type { ReportTarget } from '@/reports/writes';
 import { showToast } from '@/ui';
 
-type DestructiveAction = {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  doneMessage: string;
-  run(): Promise<unknown>;
-};
+type Action = { run(): Promise<unknown>; doneMessage: string };
+type DestructiveAction = Action & { title: string; message: string; confirmLabel: string };
 
-/** Asks for confirmation, runs the action and shows its result as a toast. */
+/** Runs the action, shows its result as a toast, and returns whether it succeeded. */
+export async function runWithToast({ run, doneMessage }: Action): Promise<boolean> {
+  try {
+    await run();
+    showToast(doneMessage, { tone: 'success' });
+    return true;
+  } catch (error) {
+    showToast(getErrorMessage(error), { tone: 'error' });
+    return false;
+  }
+}
+
+/** Like `runWithToast`, after a confirmation. Returns false if the user cancels. */
 export async function confirmAndRun({
   run,
   doneMessage,
   ...dialog
-}: DestructiveAction): Promise<void> {
+}: DestructiveAction): Promise<boolean> {
   const cancelLabel = i18n.t('common:actions.cancel');
-  if (!(await getAdapters().confirm({ ...dialog, cancelLabel, isDestructive: true }))) return;
-  try {
-    await run();
-    showToast(doneMessage, { tone: 'success' });
-  } catch (error) {
-    showToast(getErrorMessage(error), { tone: 'error' });
-  }
+  const isConfirmed = await getAdapters().confirm({ ...dialog, cancelLabel, isDestructive: true });
+  return isConfirmed && runWithToast({ run, doneMessage });
 }
 
-export function confirmAndDelete(deleteItem: () => Promise<unknown>): Promise<void> {
+export function confirmAndDelete(
+  targetType: ReportTarget['targetType'],
+  deleteItem: () => Promise<unknown>,
+): Promise<boolean> {
   return confirmAndRun({
     title: i18n.t('reports:delete.title'),
-    message: i18n.t('reports:delete.message'),
+    message: i18n.t(
+      targetType === 'thread' ? 'reports:delete.threadMessage' : 'reports:delete.message',
+    ),
     confirmLabel: i18n.t('common:actions.delete'),
     doneMessage: i18n.t('reports:delete.done'),
     run: deleteItem,
   });
 }
 
-export function confirmAndBlock(userId: string, name: string): Promise<void> {
+export function confirmAndBlock(userId: string, name: string): Promise<boolean> {
   return confirmAndRun({
     title: i18n.t('reports:block.title', { name }),
     message: i18n.t('reports:block.message'),

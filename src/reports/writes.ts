@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { backgroundApi, unwrap, withIdempotencyKey } from '@/api/client';
-import { invalidateMemberQueries } from '@/reports/invalidation';
 import { i18n } from '@/i18n';
+import { invalidateAllQueries } from '@/reports/invalidation';
 import { defineWrite } from '@/sync/definitions';
 
 const targetTypeSchema = z.enum(['place', 'review', 'media', 'post', 'thread']);
@@ -19,7 +19,7 @@ export const reportWrite = defineWrite({
   send: (body, { idempotencyKey }) =>
     unwrap(backgroundApi.POST('/reports', { body, headers: withIdempotencyKey(idempotencyKey) })),
   // This report may be the one that hides the item.
-  onSent: invalidateMemberQueries,
+  onSent: invalidateAllQueries,
   describe: ({ reason }) => ({
     icon: 'flag-outline',
     title: i18n.t('reports:report.pendingTitle'),

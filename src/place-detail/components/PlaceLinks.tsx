@@ -7,11 +7,13 @@ import { formatRelativeTime } from '@/i18n/dates';
 import { joinDetails } from '@/i18n/format';
 import type { LoadedPlaceView } from '@/place-detail/types';
 import { ReportSheet } from '@/reports/components/ReportSheet';
+import { useIsModerator } from '@/reports/hooks/useIsModerator';
 import { ListGroup, ListRow, Text } from '@/ui';
 
 /** The country guide, the history, reporting and the source of a place that the server has. */
 export function PlaceLinks({ view }: { view: LoadedPlaceView }) {
-  const { t } = useTranslation(['placeDetail', 'chart']);
+  const { t } = useTranslation(['placeDetail', 'chart', 'moderation']);
+  const isModerator = useIsModerator();
   const [isReportOpen, setIsReportOpen] = useState(false);
   const { id, countryCode, countryName } = view.place;
   const detail = view.status === 'data' ? view.place : undefined;
@@ -40,6 +42,14 @@ export function PlaceLinks({ view }: { view: LoadedPlaceView }) {
           title={t('report')}
           onPress={() => requireMember(() => setIsReportOpen(true))}
         />
+        {isModerator && (
+          <ListRow
+            icon="call-merge"
+            title={t('moderation:merge.action')}
+            subtitle={t('moderation:merge.moderatorsOnly')}
+            onPress={() => router.push(`/moderation/merge/${id}`)}
+          />
+        )}
       </ListGroup>
       <Text variant="caption" color="textSecondary" align="center">
         {[origin, t('chartSource', { source: t('chart:attribution.chart') }), t('disclaimer')]

@@ -6,6 +6,7 @@ import type { Schemas } from '@/api/types';
 import { requireMember } from '@/auth/guard';
 import { confirmAndBlock, confirmAndDelete } from '@/reports/actions';
 import { ReportSheet } from '@/reports/components/ReportSheet';
+import { useIsModerator } from '@/reports/hooks/useIsModerator';
 import type { ReportTarget } from '@/reports/writes';
 import { ActionMenu, type ColorName, IconButton } from '@/ui';
 
@@ -29,6 +30,7 @@ export function ContentMenu({
 }: Props): ReactElement {
   const { t } = useTranslation(['reports', 'common']);
   const user = useSessionUser();
+  const isModerator = useIsModerator();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isReportOpen, setIsReportOpen] = useState(false);
   const isAuthor = !!user && user.id === author?.id;
@@ -53,12 +55,12 @@ export function ContentMenu({
         requireMember(() => confirmAndBlock(id, displayName), { allowsUnverifiedEmail: true }),
     });
   }
-  if (onDelete && (isAuthor || user?.isModerator)) {
+  if (onDelete && (isAuthor || isModerator)) {
     actions.push({
       icon: 'trash-can-outline',
       label: t('common:actions.delete'),
       isDestructive: true,
-      onPress: () => confirmAndDelete(onDelete),
+      onPress: () => confirmAndDelete(targetType, onDelete),
     });
   }
 

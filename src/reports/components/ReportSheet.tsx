@@ -8,7 +8,7 @@ import { i18n } from '@/i18n';
 import { reportWrite, type ReportTarget } from '@/reports/writes';
 import { submitWrite } from '@/sync/actions';
 import { showWriteOutcome } from '@/sync/feedback';
-import { Banner, Button, ChoiceField, MultilineField, Sheet } from '@/ui';
+import { Banner, Button, ChoiceField, countCharacters, MultilineField, Sheet } from '@/ui';
 
 const REASONS = ['incorrect', 'duplicate', 'abusive', 'spam', 'privacy', 'other'] as const;
 const MAX_DETAILS_LENGTH = 500;
@@ -18,8 +18,8 @@ const formSchema = z.object({
   details: z
     .string()
     .trim()
-    .max(
-      MAX_DETAILS_LENGTH,
+    .refine(
+      (details) => countCharacters(details) <= MAX_DETAILS_LENGTH,
       i18n.t('reports:report.detailsTooLong', { limit: MAX_DETAILS_LENGTH }),
     ),
 });

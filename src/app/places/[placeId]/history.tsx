@@ -1,1 +1,6 @@
-export { PlaceHistoryScreen as default } from '@/place-form/screens/PlaceHistoryScreen';
+import { RevertButton } from '@/moderation/components/RevertButton';
+import { PlaceHistoryScreen } from '@/place-form/screens/PlaceHistoryScreen';
+
+export default function PlaceHistoryRoute() {
+  return <PlaceHistoryScreen renderEditAction={(edit) => <RevertButton edit={edit} />} />;
+}
