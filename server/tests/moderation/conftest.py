@@ -1,5 +1,7 @@
 import pytest
 
+from tests.moderation.content import create_content
+
 
 @pytest.fixture
 def moderator(factory):
@@ -14,3 +16,8 @@ def author(factory):
 @pytest.fixture
 def place(factory):
     return factory.create_place(name="Vlicho")
+
+
+@pytest.fixture
+def content(client, database, factory, author):
+    return create_content(client, database, factory, author)

@@ -80,3 +80,11 @@ def test_cycle_is_refused(client, moderator, duplicate, place):
     post_merge(client, moderator, duplicate, place)
 
     assert post_merge(client, moderator, place, duplicate).json()["code"] == "merge_cycle"
+
+
+def test_log_names_both_places(client, moderator, duplicate, place):
+    post_merge(client, moderator, duplicate, place)
+
+    [entry] = client.get("/moderation/log", headers=moderator.headers).json()["items"]
+
+    assert (entry["item"]["title"], entry["keptPlaceName"]) == (duplicate.name, place.name)
