@@ -5,14 +5,20 @@ const LIGHT_BACKGROUND = '#F2F5F7';
 const DARK_BACKGROUND = '#0A141B';
 const ICON_BACKGROUND = '#0B6E7A';
 
-/** Returns API_URL, the server address of a release. Development builds leave it unset. */
+/** Returns API_URL, the server address that a release needs. Development builds leave it unset. */
 function readApiUrl(): string | undefined {
   const apiUrl = process.env.API_URL?.replace(/\/+$/, '');
+  // Expo sets NODE_ENV to "production" when it bundles a release, also inside Xcode and Gradle.
+  if (!apiUrl && process.env.NODE_ENV === 'production') {
+    throw new Error('API_URL must be set to build a release. See docs/releasing.md.');
+  }
   if (apiUrl && !apiUrl.startsWith('https://')) {
     throw new Error(`API_URL must start with https://, but is "${apiUrl}".`);
   }
   return apiUrl || undefined;
 }
+
+const apiUrl = readApiUrl();
 
 const config: ExpoConfig = {
   name: 'Roadstead',
@@ -20,6 +26,8 @@ const config: ExpoConfig = {
   scheme: 'roadstead',
   version: '1.0.0',
   platforms: ['ios', 'android'],
+  // The screens and the photo viewer do not avoid the notch of a phone in landscape.
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: {
@@ -27,7 +35,7 @@ const config: ExpoConfig = {
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
-      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: !apiUrl },
     },
   },
   android: {
@@ -37,7 +45,12 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: ICON_BACKGROUND,
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      // Merged in by expo-secure-store's biometric library, which the app does not call.
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+    ],
   },
   plugins: [
     ['expo-router', { sitemap: false }],
@@ -73,7 +86,7 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  extra: { apiUrl: readApiUrl(), apiPort: process.env.API_PORT ?? '8000' },
+  extra: { apiUrl, apiPort: process.env.API_PORT ?? '8000' },
 };
 
 export default config;
