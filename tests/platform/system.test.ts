@@ -14,7 +14,11 @@ import { fakeAdapters } from '../support/fakeAdapters';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-constants', () => ({ expoConfig: {} }));
-jest.mock('expo-location', () => ({ Accuracy: {}, watchPositionAsync: jest.fn() }));
+jest.mock('expo-location', () => ({
+  Accuracy: {},
+  hasServicesEnabledAsync: jest.fn(async () => true),
+  watchPositionAsync: jest.fn(),
+}));
 jest.mock('expo-secure-store', () => ({ setItemAsync: jest.fn() }));
 
 describe('calling', () => {
@@ -79,6 +83,19 @@ test.each([
     accuracyM: 8,
     headingDeg: expected,
   });
+});
+
+test("a position watch never opens Android's location settings dialog", async () => {
+  await location.watchPosition(jest.fn());
+
+  const [options] = jest.mocked(Location.watchPositionAsync).mock.lastCall!;
+  expect(options.mayShowUserSettingsDialog).toBe(false);
+});
+
+test('a position watch rejects while location services are off', async () => {
+  jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValueOnce(false);
+
+  await expect(location.watchPosition(jest.fn())).rejects.toThrow('Location services are off');
 });
 
 test('the token is stored under a key that SecureStore accepts', async () => {

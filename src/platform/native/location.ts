@@ -6,6 +6,9 @@ const WATCH_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.High,
   timeInterval: 2_000,
   distanceInterval: 5,
+  // Android's dialog asks for network location, which GPS does not need. It also pauses the app,
+  // so the watch that restarts on each return to the foreground would show it endlessly.
+  mayShowUserSettingsDialog: false,
 };
 
 function toBoatPosition({ coords }: Location.LocationObject): BoatPosition {
@@ -24,6 +27,8 @@ export const location: LocationProvider = {
   requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
 
   async watchPosition(onPosition) {
+    // With location services off, a watch starts without an error and never reports.
+    if (!(await Location.hasServicesEnabledAsync())) throw new Error('Location services are off.');
     const subscription = await Location.watchPositionAsync(WATCH_OPTIONS, (fix) =>
       onPosition(toBoatPosition(fix)),
     );
