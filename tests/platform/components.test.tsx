@@ -80,21 +80,61 @@ describe('date picker', () => {
 
     expect(onSelect).toHaveBeenCalledWith('2027-01-31');
   });
+
+  test("keeps its handlers across renders, so that Android's dialog does not reopen", () => {
+    const { pickerProps } = renderPicker();
+    const onSelect = jest.fn();
+
+    screen.rerender(
+      <NativeDatePicker
+        value={null}
+        onSelect={onSelect}
+        onDismiss={jest.fn()}
+        accessibilityLabel="Visit date"
+      />,
+    );
+    pickerProps.onValueChange!({} as never, new Date(2027, 0, 31));
+
+    const { onValueChange, onDismiss } = pickerProps;
+    expect(jest.mocked(DateTimePicker).mock.lastCall![0]).toMatchObject({
+      onValueChange,
+      onDismiss,
+    });
+    expect(onSelect).toHaveBeenCalledWith('2027-01-31');
+  });
 });
 
-test('the photo viewer shows the header and footer of the opened photo', () => {
-  jest.spyOn(Image, 'getSizeWithHeaders').mockImplementation(() => new Promise(() => {}));
-  render(
-    <NativePhotoViewer
-      photos={[{ uri: 'file:///a.jpg' }, { uri: 'file:///b.jpg' }]}
-      initialIndex={1}
-      isVisible
-      onClose={jest.fn()}
-      renderHeader={(index) => <Text>Header {index}</Text>}
-      renderFooter={(index) => <Text>Footer {index}</Text>}
-    />,
-  );
+describe('photo viewer', () => {
+  beforeEach(() => {
+    jest.spyOn(Image, 'getSizeWithHeaders').mockImplementation(() => new Promise(() => {}));
+  });
 
-  expect(screen.getByText('Header 1')).toBeOnTheScreen();
-  expect(screen.getByText('Footer 1')).toBeOnTheScreen();
+  function createViewer() {
+    return (
+      <NativePhotoViewer
+        photos={[{ uri: 'file:///a.jpg' }, { uri: 'file:///b.jpg' }]}
+        initialIndex={1}
+        isVisible
+        onClose={jest.fn()}
+        renderHeader={(index) => <Text>Header {index}</Text>}
+        renderFooter={(index) => <Text>Footer {index}</Text>}
+      />
+    );
+  }
+
+  test('shows the header and footer of the opened photo', () => {
+    render(createViewer());
+
+    expect(screen.getByText('Header 1')).toBeOnTheScreen();
+    expect(screen.getByText('Footer 1')).toBeOnTheScreen();
+  });
+
+  test('keeps its header mounted across renders', () => {
+    render(createViewer());
+    const header = screen.getByText('Header 1');
+
+    screen.rerender(createViewer());
+
+    expect(screen.getByText('Header 1') === header).toBe(true);
+  });
 });

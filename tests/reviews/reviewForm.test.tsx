@@ -30,6 +30,16 @@ test('a review with a visit date is posted and shown on the place', async () => 
   expect(listPosts()[0].body).toEqual({ stars: 4, text: TEXT, visitDate: '2026-02-01' });
 });
 
+test("Today sets the visit date to the phone's date", async () => {
+  await openForm();
+  jest.setSystemTime(new Date(2027, 1, 3, 23, 30));
+  await fillForm();
+
+  await pressButton('Today');
+
+  expect(screen.getByText('3 February 2027')).toBeOnTheScreen();
+});
+
 test('missing stars and a short text are named, and nothing is sent', async () => {
   await openForm();
   fireEvent.changeText(await screen.findByLabelText('Your review'), '   Nice      ');

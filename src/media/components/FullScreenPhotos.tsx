@@ -24,7 +24,7 @@ interface FullScreenPhotosProps {
   onClose: () => void;
 }
 
-/** Mounted while open. Memoized, since each render of the viewer resets the menu inside it. */
+/** Mounted while open. Memoized, since on Android each render of the viewer resets its zoom. */
 export const FullScreenPhotos = memo(function FullScreenPhotos({
   photos,
   initialIndex,

@@ -7,7 +7,9 @@ import { Keyboard, View } from 'react-native';
 import { formatDate } from '@/i18n/dates';
 import { DatePicker } from '@/platform/components';
 import type { ReviewValues } from '@/reviews/reviewForm';
-import { Field, FieldButton, IconButton, layoutStyles, useTheme } from '@/ui';
+import { Button, Field, FieldButton, IconButton, layoutStyles, useTheme } from '@/ui';
+
+const formatToday = () => format(new Date(), 'yyyy-MM-dd');
 
 export function VisitDateField({ control }: { control: Control<ReviewValues> }) {
   const { t } = useTranslation('reviews');
@@ -50,12 +52,20 @@ export function VisitDateField({ control }: { control: Control<ReviewValues> }) 
             label={t('form.clearVisitDate')}
             onPress={() => selectDate(null)}
           />
-        ) : null}
+        ) : (
+          // The iOS calendar opens with today selected, and reports no press on its selection.
+          <Button
+            variant="tint"
+            size="small"
+            label={t('form.today')}
+            onPress={() => selectDate(formatToday())}
+          />
+        )}
       </View>
       {isPickerOpen && (
         <DatePicker
           value={field.value}
-          maximumDate={format(new Date(), 'yyyy-MM-dd')}
+          maximumDate={formatToday()}
           onSelect={selectDate}
           onDismiss={() => setIsPickerOpen(false)}
           accessibilityLabel={t('form.visitDate')}
