@@ -2,6 +2,7 @@ import { NetworkError } from '@/api/errors';
 import { startInactivityTimeout } from '@/api/inactivityTimeout';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
+const NULL_BODY_STATUSES = [204, 205, 304];
 
 export async function readChunks(
   response: Response,
@@ -24,7 +25,8 @@ function createBufferedResponse({ status, headers }: Response, chunks: Uint8Arra
   // React Native's Response decodes a binary body as Latin-1, so text is decoded here.
   const isText = /json|^text\//.test(headers.get('Content-Type') ?? '');
   const body = isText ? new TextDecoder().decode(bytes) : bytes.buffer;
-  return new Response(bytes.length > 0 ? body : null, { status, headers });
+  // An empty tile keeps its buffer: without one, `arrayBuffer()` goes through a native Blob.
+  return new Response(NULL_BODY_STATUSES.includes(status) ? null : body, { status, headers });
 }
 
 /**
