@@ -36,6 +36,7 @@ export { PickerField } from '@/ui/form/PickerField';
 export { MultilineField, PasswordField, TextField } from '@/ui/form/TextFields';
 export * from '@/ui/haptics';
 export { ActionMenu, type MenuAction } from '@/ui/overlays/ActionMenu';
+export { runAfterModalDismissal } from '@/ui/overlays/modalDismissal';
 export { Sheet, SheetGrabber } from '@/ui/overlays/Sheet';
 export { showToast } from '@/ui/overlays/toast';
 export { ToastHost } from '@/ui/overlays/ToastHost';

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Bounds } from '@/geo';
 import { MapStylePicker } from '@/map/components/MapStylePicker';
 import { SaveAreaSheet } from '@/saved-areas/components/SaveAreaSheet';
-import { Button, Separator, Sheet, spacing, Text } from '@/ui';
+import { Button, runAfterModalDismissal, Separator, Sheet, spacing, Text } from '@/ui';
 
 type FollowUp = 'saveArea' | 'savedAreas';
 
@@ -27,7 +27,7 @@ export function LayersSheet({ bounds, isOpen, onClose }: LayersSheetProps) {
   function handleClose(): void {
     onClose();
     setFollowUp(null);
-    if (followUp === 'saveArea') setIsSaveAreaOpen(true);
+    if (followUp === 'saveArea') runAfterModalDismissal(() => setIsSaveAreaOpen(true));
     if (followUp === 'savedAreas') router.push('/saved-areas');
   }
 

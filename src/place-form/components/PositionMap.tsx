@@ -64,10 +64,10 @@ export function PositionMap({ state }: { state: PlaceFormState }) {
       style={{
         flex: 0,
         flexBasis: 'auto',
-        height,
         borderRadius: radii.card,
         // On a small phone the keyboard leaves room for the field or the map, not both.
-        display: isKeyboardOpen ? 'none' : 'flex',
+        // `display: 'none'` would destroy the WebView on iOS, and lose the move to a typed position.
+        height: isKeyboardOpen ? 0 : height,
       }}
     />
   );

@@ -4,12 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@/ui/containers/ListRow';
 import { Button } from '@/ui/controls/Button';
+import { runAfterModalDismissal } from '@/ui/overlays/modalDismissal';
 import { Sheet } from '@/ui/overlays/Sheet';
 import { spacing } from '@/ui/theme/tokens';
 import type { Action } from '@/ui/types';
-
-/** The sheet reports closing before its native modal is dismissed, and exposes no later event. */
-const MODAL_DISMISSAL_DELAY_MS = 100;
 
 export interface MenuAction extends Required<Action> {
   isDestructive?: boolean;
@@ -24,10 +22,7 @@ interface ActionMenuProps {
   cancelLabel?: string;
 }
 
-/**
- * A sheet of actions. The chosen action runs after the sheet has closed, because iOS cannot present
- * a picker or a dialog while a modal is being dismissed.
- */
+/** A sheet of actions. The chosen action runs after the sheet has closed. */
 export function ActionMenu({
   isOpen,
   onClose,
@@ -43,7 +38,7 @@ export function ActionMenu({
     setChoice(null);
     onClose();
     if (choice?.action) {
-      setTimeout(choice.action.onPress, MODAL_DISMISSAL_DELAY_MS);
+      runAfterModalDismissal(choice.action.onPress);
     }
   }
 

@@ -1,6 +1,7 @@
 import { createContext, type ReactElement, type ReactNode, useContext, useState } from 'react';
 import { RefreshControl, type RefreshControlProps, ScrollView, StyleSheet } from 'react-native';
 
+import { useFocusedInputScroll } from '@/ui/screens/useFocusedInputScroll';
 import { layoutStyles } from '@/ui/theme/layoutStyles';
 import { useTheme } from '@/ui/theme/ThemeProvider';
 import { spacing } from '@/ui/theme/tokens';
@@ -53,8 +54,10 @@ interface ScrollContentProps {
 export function ScrollContent({ onRefresh, gap = spacing.lg, children }: ScrollContentProps) {
   const refreshControl = useRefreshControl(onRefresh);
   const paddingBottom = useContentBottomPadding();
+  const focusedInputProps = useFocusedInputScroll();
   return (
     <ScrollView
+      {...focusedInputProps}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       style={layoutStyles.fill}
