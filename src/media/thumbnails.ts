@@ -1,6 +1,5 @@
 import { backgroundApi, unwrap } from '@/api/client';
 import { getServerUrl } from '@/api/serverUrl';
-import { hasPhoto, type PlaceMedia } from '@/media/types';
 import { getAdapters } from '@/platform/adapters';
 
 const THUMBNAIL_DIRECTORY = 'thumbnails';
@@ -15,12 +14,6 @@ export function getThumbnailUrl(storageKey: string): string {
 
 export function getThumbnailPath(storageKey: string): string {
   return `${THUMBNAIL_DIRECTORY}/${storageKey}.jpg`;
-}
-
-export function listStorageKeys({ warnings, notes, photos }: PlaceMedia): string[] {
-  return [...warnings.items, ...notes.items, ...photos.items]
-    .filter(hasPhoto)
-    .map(({ storageKey }) => storageKey);
 }
 
 /** Stores a thumbnail for offline use unless it is stored already, and returns its byte count. */

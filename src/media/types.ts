@@ -1,7 +1,6 @@
 import type { Schemas } from '@/api/types';
 
 export type Media = Schemas['MediaResponse'];
-export type MediaPage = Schemas['MediaPage'];
 export type PlaceMedia = Schemas['PlaceMedia'];
 export type WarningAnswers = Schemas['WarningAnswers'];
 export type MediaKind = Media['kind'];

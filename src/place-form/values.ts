@@ -1,6 +1,6 @@
 // Converts between a place's fields and the text that the form holds.
 import { randomUUID } from 'expo-crypto';
-import type { Control, UseFormReturn } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 
 import {
   type DepthUnit,
@@ -34,7 +34,6 @@ export type PlaceFormValues = FieldValues & {
   base: EditBase | null;
 };
 
-export type PlaceForm = UseFormReturn<PlaceFormValues>;
 export type PlaceFormControl = Control<PlaceFormValues>;
 
 export function createEmptyFields({ lat, lon }: Position): PlaceFields {
