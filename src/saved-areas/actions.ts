@@ -49,7 +49,7 @@ async function attemptDownload(area: SavedArea, signal: AbortSignal): Promise<bo
     const failure = signal.aborted ? null : classifyFailure(error);
     if (!failure) return false;
     updateArea(area.id, { failure });
-    showToast(i18n.t('savedAreas:stopped', { name: area.name }), { tone: 'error' });
+    showToast(i18n.t('savedAreas:stopped'), { tone: 'error' });
     return true;
   } finally {
     delete downloadState.progressByAreaId[area.id];

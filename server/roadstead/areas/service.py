@@ -26,8 +26,8 @@ from roadstead.weather.service import build_forecast
 MAX_AREA_PLACE_COUNT = 1000
 
 # Typical sizes after gzip: a place with its forecast and tides, and one review or warning.
-ESTIMATED_PLACE_BYTES = 1500
-ESTIMATED_CONTRIBUTION_BYTES = 200
+ESTIMATED_PLACE_BYTES = 1200
+ESTIMATED_CONTRIBUTION_BYTES = 150
 
 
 def build_inventory(

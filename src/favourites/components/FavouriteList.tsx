@@ -4,15 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '@/api/connectivity';
 import { getContentStatus } from '@/api/queryView';
-import { FavouriteButton } from '@/favourites/components/FavouriteButton';
+import { FavouriteRow } from '@/favourites/components/FavouriteRow';
 import {
   type Favourite,
   useFavourites,
   useFavouritesQuery,
 } from '@/favourites/hooks/useFavourites';
 import { useBoatPosition } from '@/places/boat/store';
-import { PlaceRow } from '@/places/components/PlaceRow';
-import { EntryStatus } from '@/sync/components/EntryStatus';
 import {
   ContentState,
   EmptyState,
@@ -37,16 +35,9 @@ export function FavouriteList({ favourites }: { favourites: Favourite[] }) {
       extraData={boatPosition}
       keyExtractor={({ place }) => place.id}
       onRefresh={refetch}
-      renderItem={({ item: { place, unsentEntry }, index }) => (
+      renderItem={({ item, index }) => (
         <ListGroupItem isFirst={index === 0} isLast={index === favourites.length - 1}>
-          <PlaceRow
-            place={place}
-            details="location"
-            origin={boatPosition}
-            onPress={() => router.push(`/places/${place.id}`)}
-            tags={unsentEntry && !place.isPending && <EntryStatus entry={unsentEntry} />}
-            trailing={<FavouriteButton place={place} hasUndo />}
-          />
+          <FavouriteRow favourite={item} origin={boatPosition} />
         </ListGroupItem>
       )}
       ListEmptyComponent={

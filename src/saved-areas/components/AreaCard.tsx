@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getAdapters } from '@/platform/adapters';
 import { deleteArea, refreshArea } from '@/saved-areas/actions';
@@ -35,20 +35,9 @@ export function AreaCard({ area }: { area: SavedArea }) {
 
   return (
     <Card aria-label={area.name}>
-      <AreaSummary
-        area={area}
-        trailing={
-          <IconButton
-            icon="trash-can-outline"
-            color="textSecondary"
-            label={t('delete.label', { name: area.name })}
-            isDisabled={isDeleting}
-            onPress={confirmDeletion}
-          />
-        }
-      />
+      <AreaSummary area={area} />
       <AreaStatus area={area} />
-      <View style={layoutStyles.wrap}>
+      <View style={styles.actions}>
         <Button
           size="small"
           variant="tint"
@@ -56,16 +45,26 @@ export function AreaCard({ area }: { area: SavedArea }) {
           label={t('showOnMap')}
           onPress={showOnMap}
         />
-        {area.requestedAt === null && !isDeleting && (
-          <Button
-            size="small"
-            variant="neutral"
-            icon="refresh"
-            label={t('refresh')}
-            onPress={() => refreshArea(area)}
-          />
-        )}
+        <View style={layoutStyles.fill} />
+        <IconButton
+          icon="refresh"
+          color="accent"
+          label={t('refresh')}
+          isDisabled={area.requestedAt !== null || isDeleting}
+          onPress={() => refreshArea(area)}
+        />
+        <IconButton
+          icon="trash-can-outline"
+          color="textSecondary"
+          label={t('delete.label', { name: area.name })}
+          isDisabled={isDeleting}
+          onPress={confirmDeletion}
+        />
       </View>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+});

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,7 +17,7 @@ function getThumbnailZoom({ west, east }: Bounds): number {
   return Math.max(0, Math.min(zoom, MAX_THUMBNAIL_ZOOM));
 }
 
-export function AreaSummary({ area, trailing }: { area: SavedArea; trailing?: ReactNode }) {
+export function AreaSummary({ area }: { area: SavedArea }) {
   const { t } = useTranslation('savedAreas');
   return (
     <View style={styles.row}>
@@ -39,7 +38,6 @@ export function AreaSummary({ area, trailing }: { area: SavedArea; trailing?: Re
           ])}
         </Text>
       </View>
-      {trailing}
     </View>
   );
 }

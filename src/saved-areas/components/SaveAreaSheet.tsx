@@ -31,7 +31,13 @@ function clampBounds({ west, south, east, north }: Bounds): Bounds {
 export function SaveAreaSheet({ bounds, isOpen, onClose }: SaveAreaSheetProps) {
   const { t } = useTranslation('savedAreas');
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t('save.title')} message={t('save.message')}>
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      isDimmed={false}
+      title={t('save.title')}
+      message={t('save.message')}
+    >
       <SheetContent initialBounds={bounds} onClose={onClose} />
     </Sheet>
   );
@@ -46,14 +52,17 @@ function SheetContent({ initialBounds, onClose }: { initialBounds: Bounds; onClo
   const query = useAreaEstimate(bounds);
 
   if (area) {
+    const isUnderway = area.requestedAt !== null && !area.failure;
     return (
       <>
         <AreaSummary area={area} />
         <AreaStatus area={area} />
-        <Text variant="detail" color="textSecondary">
-          {t(area.updatedAt === null ? 'save.continues' : 'save.complete')}
-        </Text>
-        <Button label={t('common:actions.done')} onPress={onClose} />
+        {!area.failure && (
+          <Text variant="detail" color="textSecondary">
+            {t(isUnderway ? 'save.continues' : 'save.complete')}
+          </Text>
+        )}
+        <Button label={t(isUnderway ? 'save.hide' : 'common:actions.done')} onPress={onClose} />
       </>
     );
   }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatCount } from '@/i18n/format';
 import { TypeBadge } from '@/places/components/TypeBadge';
@@ -12,6 +12,9 @@ import type { PlaceStatistics } from '@/statistics/hooks/usePlaceStatistics';
 import { EntryStatus } from '@/sync/components/EntryStatus';
 import type { QueueEntry } from '@/sync/entries';
 import { Card, Icon, layoutStyles, RatingSummary, spacing, Stat, Text, Touchable } from '@/ui';
+
+/** The window width, at the default text size, from which the four counts fit on one row. */
+const MIN_SINGLE_ROW_WIDTH = 350;
 
 interface PlaceLinkProps {
   placeId: string;
@@ -37,6 +40,8 @@ function PlaceLink({ placeId, name, type, children }: PlaceLinkProps) {
 
 export function StatisticsCard({ statistics }: { statistics: PlaceStatistics }) {
   const { t } = useTranslation('statistics');
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoRows = width / fontScale < MIN_SINGLE_ROW_WIDTH;
   const { placeId, name, type, countryName, averageRating, reviewCount } = statistics;
   const counts = [
     { label: t('views7Days'), count: statistics.views7Days },
@@ -52,7 +57,9 @@ export function StatisticsCard({ statistics }: { statistics: PlaceStatistics }) 
       <ViewChart dailyViews={statistics.dailyViews} />
       <View style={styles.counts}>
         {counts.map(({ label, count }) => (
-          <Stat key={label} label={label} value={formatCount(count)} labelPosition="below" />
+          <View key={label} style={hasTwoRows && styles.halfWidth}>
+            <Stat label={label} value={formatCount(count)} labelPosition="below" />
+          </View>
         ))}
       </View>
     </Card>
@@ -78,7 +85,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: spacing.xs,
     rowGap: spacing.sm,
   },
+  halfWidth: { width: '50%' },
 });
