@@ -1,4 +1,5 @@
 import { createPlace, getButton } from '../support/contributions';
+import { captureEmptyListStates } from '../support/emptyListStates';
 import { expect, test } from '../support/screenshots';
 import { createMember, signInSampleMember } from '../support/server';
 
@@ -34,21 +35,10 @@ test('guest', async ({ app, page, capture }) => {
   await capture('guest');
 });
 
-test('loading, error, offline and empty', async ({ app, page, capture }) => {
-  await app.stallRequests(/^\/favourites$/);
-  await app.open('/favourites', { member: await createMember() });
-  await expect(page.getByRole('progressbar')).toBeVisible();
-  await capture('loading');
-  await app.failRequests(/^\/favourites$/);
-  await app.restart();
-  await expect(page.getByText('This could not be loaded')).toBeVisible();
-  await capture('error');
-  await app.goOffline();
-  await app.restart();
-  await expect(page.getByText('No connection')).toBeVisible();
-  await capture('offline');
-  await app.restoreRequests();
-  await app.goOnline();
-  await expect(page.getByText('No favourites yet')).toBeVisible();
-  await capture('empty');
+test('loading, error, offline and empty', async ({ app, capture }) => {
+  await captureEmptyListStates(app, capture, {
+    screenPath: '/favourites',
+    apiPathPattern: /^\/favourites$/,
+    emptyText: 'No favourites yet',
+  });
 });

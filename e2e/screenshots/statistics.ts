@@ -1,6 +1,7 @@
 import { getButton } from '../support/contributions';
+import { captureEmptyListStates } from '../support/emptyListStates';
 import { expect, test } from '../support/screenshots';
-import { createMember, signInSampleMember } from '../support/server';
+import { signInSampleMember } from '../support/server';
 
 test('live, and offline with an unsent place', async ({ app, page, capture }) => {
   await app.open('/my-places', { member: await signInSampleMember() });
@@ -17,21 +18,10 @@ test('live, and offline with an unsent place', async ({ app, page, capture }) =>
   await capture('offline-pending');
 });
 
-test('loading, error, offline and empty', async ({ app, page, capture }) => {
-  await app.stallRequests(/^\/me\/places\/stats$/);
-  await app.open('/my-places', { member: await createMember() });
-  await expect(page.getByRole('progressbar')).toBeVisible();
-  await capture('loading');
-  await app.failRequests(/^\/me\/places\/stats$/);
-  await app.restart();
-  await expect(page.getByText('This could not be loaded')).toBeVisible();
-  await capture('error');
-  await app.goOffline();
-  await app.restart();
-  await expect(page.getByText('No connection')).toBeVisible();
-  await capture('offline');
-  await app.restoreRequests();
-  await app.goOnline();
-  await expect(page.getByText('Put a place on the map')).toBeVisible();
-  await capture('empty');
+test('loading, error, offline and empty', async ({ app, capture }) => {
+  await captureEmptyListStates(app, capture, {
+    screenPath: '/my-places',
+    apiPathPattern: /^\/me\/places\/stats$/,
+    emptyText: 'Put a place on the map',
+  });
 });
