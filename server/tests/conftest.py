@@ -16,6 +16,9 @@ hypothesis_settings.register_profile(
     deadline=None,
     suppress_health_check=[HealthCheck.function_scoped_fixture, HealthCheck.too_slow],
 )
+hypothesis_settings.register_profile(
+    "long", hypothesis_settings.get_profile("seeded"), derandomize=False, max_examples=1500
+)
 hypothesis_settings.load_profile("seeded")
 
 
