@@ -11,6 +11,7 @@ from roadstead.groups.seed import seed_groups
 from roadstead.guides.seed import seed_guides
 from roadstead.imports.command import import_places
 from roadstead.imports.seed import seed_places
+from roadstead.places.index.versions import rebuild_place_index
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 app.command("import-places")(exit_on_database_error()(import_places))
@@ -40,3 +41,12 @@ def grant_moderator(email: str) -> None:
             raise typer.BadParameter(f"{email} is not verified. Enter the mailed code first.")
         user.is_moderator = True
     typer.echo(f"{user.display_name} is now a moderator.")
+
+
+@app.command("rebuild-index")
+@exit_on_database_error()
+def rebuild_index() -> None:
+    """Make phones download the place index again, after a restore or an edit in SQL."""
+    with Database(load_settings()).begin_transaction() as session:
+        rebuild_place_index(session)
+    typer.echo("The place index is rebuilt.")

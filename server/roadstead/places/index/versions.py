@@ -1,6 +1,7 @@
 """Raises a cell's version in the transaction that changes one of its indexed rows."""
 
 import hashlib
+import time
 from collections.abc import Iterable
 
 from pydantic_core import to_json
@@ -47,10 +48,16 @@ def raise_changed_cell_versions(session: Session) -> None:
 
 
 def rebuild_place_index(session: Session) -> None:
-    """Assign every place to its cell and raise every version, after rows were changed in SQL."""
+    """Assign every place to its cell, and give every cell a version that no phone has stored."""
     row = func.floor((col(Place.lat) + 90) * CELLS_PER_DEGREE)
     column = func.floor((col(Place.lon) + 180) * CELLS_PER_DEGREE)
     cell_key = case((col(Place.status) == "active", row * CELLS_PER_ROW + column))
     session.exec(update(Place).values(index_cell_key=cell_key, index_row_hash=None))
     mark_cells_changed(session, session.exec(select(Place.index_cell_key).distinct()))
     mark_cells_changed(session, session.exec(select(PlaceIndexCell.key)))
+    # After a recovery, phones hold versions that the database has not reached again. Minutes
+    # since the epoch are above all of them, and fit an integer.
+    min_version = int(time.time()) // 60
+    session.exec(
+        update(PlaceIndexCell).values(version=func.greatest(PlaceIndexCell.version, min_version))
+    )
