@@ -1,6 +1,7 @@
 """Sample photos, notes and warnings on the sample places. Everything in them is invented."""
 
 from datetime import timedelta
+from typing import Any
 
 from sqlmodel import Session
 
@@ -49,7 +50,7 @@ def load_samples(session: Session, settings: Settings, members: list[User]) -> N
     store = ImageStore(session, settings.media_directory)
     now = get_current_time()
 
-    def add_media(index: int, place_index: int, **fields: object) -> Media:
+    def add_media(index: int, place_index: int, **fields: Any) -> Media:
         media = Media(
             place_id=places[place_index].id,
             user_id=members[(index + 1) % len(members)].id,

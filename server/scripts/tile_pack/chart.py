@@ -4,7 +4,7 @@ import gzip
 import json
 from collections.abc import Iterator, Sequence
 from pathlib import Path
-from typing import Any, NamedTuple
+from typing import Any, NamedTuple, cast
 
 import mapbox_vector_tile
 import numpy as np
@@ -80,7 +80,7 @@ def generalize_group(group: FeatureGroup, tile: Tile) -> BaseGeometry:
     geometries = convert_to_tile_units(group.geometries, tile)
     if group.layer == "borders":
         lines = shapely.simplify(shapely.multilinestrings(geometries), group.tolerance)
-        return shapely.set_precision(shapely.line_merge(lines), 1)
+        return cast(BaseGeometry, shapely.set_precision(shapely.line_merge(lines), 1))
     if tile.zoom < MAX_ZOOM:
         geometries = geometries[shapely.area(geometries) > (0.8 * PIXEL) ** 2]
         geometries = shapely.simplify(geometries, group.tolerance, preserve_topology=False)
@@ -153,8 +153,8 @@ def write_chart(source_directory: Path, land: GeometryArray, output_directory: P
     labels = load_labels(source_directory)
     positions = project_coordinates(shapely.get_coordinates([label.point for label in labels]))
     ranked_labels = [
-        (rank, label._replace(point=point))
-        for rank, (label, point) in enumerate(zip(labels, shapely.points(positions), strict=True))
+        (rank, label._replace(point=shapely.Point(position)))
+        for rank, (label, position) in enumerate(zip(labels, positions, strict=True))
     ]
     vector_layers = [{"id": name, "fields": fields} for name, fields in LAYER_FIELDS.items()]
     metadata = {

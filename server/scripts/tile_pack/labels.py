@@ -5,7 +5,7 @@ import math
 import subprocess
 from collections.abc import Iterator
 from pathlib import Path
-from typing import NamedTuple
+from typing import NamedTuple, cast
 
 import numpy as np
 import shapely
@@ -31,7 +31,8 @@ class Label(NamedTuple):
 
 
 def find_label_point(geometry: BaseGeometry) -> shapely.Point:
-    radius_line = shapely.maximum_inscribed_circle(geometry, tolerance=0.02)
+    area = cast(shapely.MultiPolygon, geometry)
+    radius_line = shapely.maximum_inscribed_circle(area, tolerance=0.02)
     return shapely.Point(radius_line.coords[0])
 
 
