@@ -61,6 +61,7 @@ async function main(): Promise<void> {
           DATABASE_URL,
           FORECAST_DIRECTORY: process.env.FORECAST_DIRECTORY || SAMPLE_FORECAST_DIRECTORY,
           CORS_ORIGINS: `${previewUrl},http://127.0.0.1:${previewPort}`,
+          CONTACT_EMAIL: 'contact@example.com',
           ...smtpSink.environment,
         },
       },

@@ -73,6 +73,7 @@ async function startServices(hasSampleData: boolean, cleanups: Cleanup[]): Promi
     MEDIA_DIRECTORY: path.join(directory, 'media'),
     FORECAST_DIRECTORY: path.join(directory, 'forecast'),
     CORS_ORIGINS: preview.url,
+    CONTACT_EMAIL: 'contact@example.com',
     ...smtpSink.environment,
   };
   cleanups.push(() => dropDatabase(serverEnvironment));
