@@ -1,4 +1,4 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { createPlaceWrite } from '@/places/writes';
 import { useCountPlaceView } from '@/statistics/hooks/useCountPlaceView';
@@ -60,8 +60,8 @@ test('a view is reported for a sent place and not for an unsent one', async () =
       <ViewCounter placeId="7c9e6679-7425-40de-944b-e07fc1f90ae7" />
     </>,
   );
-  await advanceTime(100);
 
-  const viewRequests = sentRequests.filter(({ path }) => path.endsWith('/views'));
-  expect(viewRequests.map(({ path }) => path)).toEqual(['/places/2/views']);
+  const listViewPaths = () =>
+    sentRequests.map(({ path }) => path).filter((path) => path.endsWith('/views'));
+  await waitFor(() => expect(listViewPaths()).toEqual(['/places/2/views']));
 });
