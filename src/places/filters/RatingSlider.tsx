@@ -28,6 +28,8 @@ export function RatingSlider({ value, onChange }: RatingSliderProps) {
         </Text>
       </View>
       <Slider
+        // Slider does not forward aria-label to its native view.
+        accessibilityLabel={t('filters.minRating')}
         aria-label={t('filters.minRating')}
         aria-valuemin={0}
         aria-valuemax={MAX_RATING}
