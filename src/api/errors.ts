@@ -30,6 +30,11 @@ export class ApiError extends Error {
     this.details = errorBody?.details ?? null;
     this.retryAfterSeconds = Number(retryAfterHeader) || null;
   }
+
+  /** False when a proxy or a marina's Wi-Fi login page answered instead of the API. */
+  get isFromApi(): boolean {
+    return this.code !== 'unexpected_response';
+  }
 }
 
 /** No complete response arrived. The server may still have received the request. */

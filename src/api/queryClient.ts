@@ -59,7 +59,7 @@ queryClient.getQueryCache().subscribe((event) => {
 
   // Content that was hidden or deleted must not live on from storage.
   const error = action.type === 'error' ? action.error : undefined;
-  if (error instanceof ApiError && [403, 404].includes(error.status)) {
+  if (error instanceof ApiError && error.isFromApi && [403, 404].includes(error.status)) {
     query.setState({ data: undefined });
     removeStoredQuery(query.queryHash).catch(warnOfStorageFailure);
   }

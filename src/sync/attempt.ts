@@ -61,9 +61,8 @@ async function completeEntry(
   await Promise.allSettled([definition.onRemoved?.(entry.payload)]);
 }
 
-function isRejection({ status, code }: ApiError): boolean {
-  // A body that is not the API's comes from a proxy or a marina's Wi-Fi login page.
-  return status < 500 && !TEMPORARY_STATUSES.includes(status) && code !== 'unexpected_response';
+function isRejection({ status, isFromApi }: ApiError): boolean {
+  return isFromApi && status < 500 && !TEMPORARY_STATUSES.includes(status);
 }
 
 function recordFailure(

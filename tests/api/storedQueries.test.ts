@@ -87,10 +87,19 @@ describe('reads', () => {
   test('a 404 removes the stored data', async () => {
     await viewAfterRestart(async () => 'stored');
 
-    const view = await viewAfterRestart(() => Promise.reject(new ApiError(404, {})));
+    const body = { code: 'place_not_found', message: 'No place has id 1' };
+    const view = await viewAfterRestart(() => Promise.reject(new ApiError(404, body)));
 
     expect(view.status).toBe('error');
     expect(await readAfterRestart()).toBeUndefined();
+  });
+
+  test("a proxy's 404 page keeps the stored data", async () => {
+    await viewAfterRestart(async () => 'stored');
+
+    await viewAfterRestart(() => Promise.reject(new ApiError(404, '<h1>Not Found</h1>')));
+
+    expect(await readAfterRestart()).toBe('stored');
   });
 
   test('a query that opts out is not stored', async () => {

@@ -1,7 +1,8 @@
-import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
-import { snapshot, subscribe, useSnapshot } from 'valtio';
+import { useEffect, useMemo, useState } from 'react';
+import { useSnapshot } from 'valtio';
 
 import { sessionState } from '@/api/session';
+import { useUntrackedSnapshot } from '@/storage/useUntrackedSnapshot';
 import type { WriteDefinition } from '@/sync/definitions';
 import {
   getOwnEntries,
@@ -20,17 +21,8 @@ export function useOwnerId(): string | null {
 /** Returns the current member's unsent entries, oldest first. */
 export function useOwnEntries(): QueueEntry[] {
   const ownerId = useOwnerId();
-  const entries = useSyncExternalStore(subscribeToQueue, getEntriesSnapshot);
+  const { entries } = useUntrackedSnapshot(queueState);
   return useMemo(() => entries.filter((entry) => entry.ownerId === ownerId), [entries, ownerId]);
-}
-
-function subscribeToQueue(listener: () => void): () => void {
-  return subscribe(queueState, listener);
-}
-
-// Unlike `useSnapshot`, this yields plain objects, which callers can memoize and compare.
-function getEntriesSnapshot(): QueueEntry[] {
-  return snapshot(queueState).entries as QueueEntry[];
 }
 
 function filterByKind<Payload extends WritePayload, Result>(
