@@ -10,6 +10,7 @@ function PhotoPager(props: PhotoViewerProps): ReactElement {
   return (
     <View style={styles.pager}>
       <FlatList
+        tabIndex={0}
         horizontal
         pagingEnabled
         data={props.photos}
@@ -37,7 +38,7 @@ function PhotoPager(props: PhotoViewerProps): ReactElement {
 
 export function BrowserPhotoViewer(props: PhotoViewerProps): ReactElement {
   return (
-    <Modal visible={props.isVisible} onRequestClose={props.onClose}>
+    <Modal aria-label="Photos" visible={props.isVisible} onRequestClose={props.onClose}>
       <PhotoPager {...props} />
     </Modal>
   );

@@ -7,16 +7,14 @@ export { ListRow } from '@/ui/containers/ListRow';
 export { LoadMoreFooter, PagedList } from '@/ui/containers/PagedList';
 export { Section, SectionHeader } from '@/ui/containers/Section';
 export { Separator } from '@/ui/containers/Separator';
-export { ActionTileRow, type TileAction } from '@/ui/controls/ActionTileRow';
+export { ActionTileRow } from '@/ui/controls/ActionTileRow';
 export { Button } from '@/ui/controls/Button';
 export { Checkbox } from '@/ui/controls/Checkbox';
-export { Chip } from '@/ui/controls/Chip';
 export { ChipGroup, ChoiceChips } from '@/ui/controls/ChipGroup';
 export { FloatingButton } from '@/ui/controls/FloatingButton';
 export { IconButton } from '@/ui/controls/IconButton';
 export { SearchField } from '@/ui/controls/SearchField';
 export { SegmentedControl } from '@/ui/controls/SegmentedControl';
-export { StarInput } from '@/ui/controls/StarInput';
 export { Touchable } from '@/ui/controls/Touchable';
 export { Avatar } from '@/ui/display/Avatar';
 export { Banner } from '@/ui/display/Banner';
@@ -35,6 +33,7 @@ export { FieldButton, Input } from '@/ui/form/Input';
 export { PickerField } from '@/ui/form/PickerField';
 export { MultilineField, PasswordField, TextField } from '@/ui/form/TextFields';
 export * from '@/ui/haptics';
+export { openLink } from '@/ui/openLink';
 export { ActionMenu, type MenuAction } from '@/ui/overlays/ActionMenu';
 export { runAfterModalDismissal } from '@/ui/overlays/modalDismissal';
 export { Sheet, SheetGrabber } from '@/ui/overlays/Sheet';
@@ -57,13 +56,7 @@ export {
   SkeletonText,
 } from '@/ui/states/Skeleton';
 export { layoutStyles } from '@/ui/theme/layoutStyles';
-export {
-  createThemedStyles,
-  type Theme,
-  type ThemePreference,
-  ThemeProvider,
-  useTheme,
-} from '@/ui/theme/ThemeProvider';
+export { createThemedStyles, ThemeProvider, useTheme } from '@/ui/theme/ThemeProvider';
 export { type ColorName, type ColorScheme, radii, sizes, spacing } from '@/ui/theme/tokens';
 export { type Tone, toneColors } from '@/ui/theme/tones';
 export { fontFamilies } from '@/ui/theme/typography';

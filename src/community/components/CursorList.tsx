@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '@/api/connectivity';
-import { getContentStatus } from '@/community/contentStatus';
+import { getContentStatus } from '@/api/queryView';
 import type { Page } from '@/community/types';
 import { ContentState, PagedList, SkeletonCards, spacing, StoredDataNotice } from '@/ui';
 

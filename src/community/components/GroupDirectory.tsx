@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/api/connectivity';
 import { GroupRow } from '@/community/components/GroupRow';
-import { getContentStatus } from '@/community/contentStatus';
+import { getContentStatus } from '@/api/queryView';
 import type { Group } from '@/community/types';
 import {
   ContentState,

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ThreadList } from '@/community/components/ThreadList';
 import { ThreadSearchField } from '@/community/components/ThreadSearchField';
 import { UnavailableScreen } from '@/community/components/UnavailableScreen';
-import { getContentStatus } from '@/community/contentStatus';
+import { getContentStatus } from '@/api/queryView';
 import { openThreadForm } from '@/community/openThreadForm';
 import { categoriesQuery } from '@/community/queries';
 import { IconButton, StackScreen } from '@/ui';

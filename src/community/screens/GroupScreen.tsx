@@ -13,7 +13,7 @@ import { GroupRow } from '@/community/components/GroupRow';
 import { PostCard } from '@/community/components/PostCard';
 import { PostComposer } from '@/community/components/PostComposer';
 import { UnavailableScreen } from '@/community/components/UnavailableScreen';
-import { getContentStatus } from '@/community/contentStatus';
+import { getContentStatus } from '@/api/queryView';
 import { useMembership } from '@/community/hooks/useMembership';
 import { usePendingPostRows } from '@/community/hooks/usePendingPostRows';
 import { createPostsQuery, groupsQuery } from '@/community/queries';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import { MemberGate } from '@/auth/components/MemberGate';
-import { getContentStatus } from '@/community/contentStatus';
+import { getContentStatus } from '@/api/queryView';
 import { categoriesQuery } from '@/community/queries';
 import { MAX_TEXT_LENGTH, MAX_TITLE_LENGTH, threadFormSchema } from '@/community/validation';
 import { threadWrite } from '@/community/writes';

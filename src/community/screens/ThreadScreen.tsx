@@ -6,9 +6,10 @@ import { ApiError } from '@/api/errors';
 import { SentThread } from '@/community/components/SentThread';
 import { UnavailableScreen } from '@/community/components/UnavailableScreen';
 import { UnsentThread } from '@/community/components/UnsentThread';
-import { getContentStatus } from '@/community/contentStatus';
+import { getContentStatus } from '@/api/queryView';
 import { createThreadQuery } from '@/community/queries';
 import { threadWrite } from '@/community/writes';
+import { isServerId } from '@/places/queries';
 import { useQueuedWrites, useResolvedId } from '@/sync/hooks/useQueue';
 
 /** The route's `threadId` is the server's id, or the id of the queue entry that creates it. */
@@ -17,8 +18,7 @@ export function ThreadScreen() {
   const params = useLocalSearchParams<{ threadId: string }>();
   const threadId = useResolvedId(params.threadId);
   const entry = useQueuedWrites(threadWrite).find(({ id }) => id === threadId);
-  const isServerId = /^[1-9]\d{0,17}$/.test(threadId);
-  const query = useQuery({ ...createThreadQuery(threadId), enabled: isServerId });
+  const query = useQuery({ ...createThreadQuery(threadId), enabled: isServerId(threadId) });
 
   if (entry) return <UnsentThread entry={entry} />;
   if (query.data) {
@@ -27,7 +27,8 @@ export function ThreadScreen() {
     );
   }
 
-  const isNotFound = !isServerId || (query.error instanceof ApiError && query.error.status === 404);
+  const isNotFound =
+    !isServerId(threadId) || (query.error instanceof ApiError && query.error.status === 404);
   return (
     <UnavailableScreen
       title={t('title')}

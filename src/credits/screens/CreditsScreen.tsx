@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CREDIT_SECTIONS } from '@/credits/sources';
 import {
@@ -7,8 +7,8 @@ import {
   layoutStyles,
   ListGroup,
   ListRow,
+  openLink,
   Section,
-  showToast,
   spacing,
   StackScreen,
   Tag,
@@ -17,10 +17,6 @@ import {
 
 export function CreditsScreen() {
   const { t } = useTranslation('credits');
-
-  function openSource(url: string) {
-    Linking.openURL(url).catch(() => showToast(t('openFailed'), { tone: 'error' }));
-  }
 
   return (
     <StackScreen title={t('title')} fallbackHref="/settings">
@@ -35,7 +31,7 @@ export function CreditsScreen() {
                 title={t(`sources.${key}.name`)}
                 subtitle={t(`sources.${key}.description`)}
                 hasChevron={false}
-                onPress={() => openSource(url)}
+                onPress={() => openLink(url)}
               >
                 <View style={[layoutStyles.row, styles.license]}>
                   <Tag label={t(`sources.${key}.license`)} />

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getQueryView } from '@/api/queryView';
+import { getContentStatus } from '@/api/queryView';
 import { findGuide, useGuides } from '@/guides/queries';
 import type { Guide } from '@/guides/types';
 import { ContentState, EmptyState, SkeletonCards, StackScreen } from '@/ui';
@@ -19,11 +19,10 @@ export function GuideLoader({ countryCode, children }: GuideLoaderProps): ReactN
   const guide = findGuide(query.data, countryCode);
   if (guide) return children(guide);
 
-  const { status } = getQueryView(query);
   return (
     <StackScreen title={t('guide.subtitle')} fallbackHref="/guides">
       <ContentState
-        status={status === 'data' ? 'empty' : status}
+        status={getContentStatus(query, true)}
         skeleton={<SkeletonCards />}
         offlineMessage={t('offlineMessage')}
         onRetry={query.refetch}

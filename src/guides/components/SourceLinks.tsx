@@ -1,22 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { GuideSource } from '@/guides/types';
 import { joinDetails } from '@/i18n/format';
-import { Icon, layoutStyles, showToast, sizes, spacing, Text, Touchable } from '@/ui';
+import { Icon, layoutStyles, openLink, sizes, spacing, Text, Touchable } from '@/ui';
 
 export function SourceLinks({ sources }: { sources: GuideSource[] }) {
   const { t } = useTranslation('guides');
   if (sources.length === 0) return null;
 
-  function openSource(url: string) {
-    Linking.openURL(url).catch(() => showToast(t('source.openFailed'), { tone: 'error' }));
-  }
-
   return (
     <View>
       {sources.map(({ title, url, year, isOfficial }, index) => (
-        <Touchable key={index} role="link" onPress={() => openSource(url)} style={styles.link}>
+        <Touchable key={index} role="link" onPress={() => openLink(url)} style={styles.link}>
           <Icon name={isOfficial ? 'check-decagram' : 'open-in-new'} size={16} color="accent" />
           <Text variant="caption" color="textSecondary" style={layoutStyles.fill}>
             <Text variant="caption" weight="medium" color="accent">

@@ -57,7 +57,7 @@ function SectionEditor({ guide, section }: { guide: Guide; section: GuideSection
       draft.clear();
       playSuccessHaptic();
       showToast(t('published'), { tone: 'success' });
-      goBack(guideHref);
+      if (draft.isFormOpen()) goBack(guideHref);
     } catch (error) {
       const message = t(error instanceof NetworkError ? 'offlineError' : 'saveError');
       form.setError('root', { message });

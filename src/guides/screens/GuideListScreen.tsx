@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/api/connectivity';
-import { getQueryView } from '@/api/queryView';
+import { getContentStatus } from '@/api/queryView';
 import { CountryBadge } from '@/guides/components/CountryBadge';
 import { useGuides } from '@/guides/queries';
 import { searchGuides } from '@/guides/searchGuides';
@@ -42,9 +42,7 @@ export function GuideListScreen() {
   const [searchText, setSearchText] = useState('');
   const isOnline = useIsOnline();
   const query = useGuides();
-  const { status } = getQueryView(query);
   const matches = searchGuides(query.data ?? [], searchText);
-  const dataStatus = matches.length > 0 ? 'content' : 'empty';
 
   return (
     <StackScreen
@@ -60,7 +58,7 @@ export function GuideListScreen() {
       }
     >
       <ContentState
-        status={status === 'data' ? dataStatus : status}
+        status={getContentStatus(query, matches.length === 0)}
         offlineMessage={t('offlineMessage')}
         onRetry={query.refetch}
         empty={

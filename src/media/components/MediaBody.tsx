@@ -7,7 +7,7 @@ import { UnsentPhoto } from '@/media/components/UnsentPhoto';
 import { usePhotoViewer } from '@/media/hooks/usePhotoViewer';
 import { hasPhoto, type Media } from '@/media/types';
 import type { MediaPayload } from '@/media/writes';
-import { Byline } from '@/reviews/components/Byline';
+import { Byline } from '@/auth/components/Byline';
 import { EntryStatus } from '@/sync/components/EntryStatus';
 import type { QueueEntry } from '@/sync/entries';
 import { radii, spacing, Text, Touchable } from '@/ui';

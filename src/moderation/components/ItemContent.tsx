@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { ReportedPhoto } from '@/moderation/components/ReportedPhoto';
 import type { ModeratedItem } from '@/moderation/items';
-import { Byline } from '@/reviews/components/Byline';
+import { Byline } from '@/auth/components/Byline';
 import { layoutStyles, Stars, Tag, Text } from '@/ui';
 
 /** The item as its author published it. */

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ComponentProps, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,7 +10,8 @@ import { joinDetails } from '@/i18n/format';
 import { confirmAndSuspend, decideOnItem } from '@/moderation/actions';
 import { ActionButton } from '@/moderation/components/ActionButton';
 import { ItemContent } from '@/moderation/components/ItemContent';
-import { getContextHref, getContextName, getKindLabel, KIND_ICONS } from '@/moderation/items';
+import { getContextHref, getContextName, getKindLabel } from '@/moderation/items';
+import { CONTENT_KIND_ICONS } from '@/reports/contentKinds';
 import {
   ActionMenu,
   Button,
@@ -19,6 +20,7 @@ import {
   IconButton,
   IconDisc,
   layoutStyles,
+  type MenuAction,
   radii,
   Separator,
   spacing,
@@ -26,7 +28,6 @@ import {
   Text,
 } from '@/ui';
 
-type MenuAction = ComponentProps<typeof ActionMenu>['actions'][number];
 type Props = { item: Schemas['QueueItem'] };
 
 export function QueueCard({ item }: Props) {
@@ -36,7 +37,7 @@ export function QueueCard({ item }: Props) {
   return (
     <Card>
       <View style={styles.header}>
-        <IconDisc icon={KIND_ICONS[item.kind]} />
+        <IconDisc icon={CONTENT_KIND_ICONS[item.kind]} />
         <View style={layoutStyles.fill}>
           <Text variant="caption" color="textSecondary">
             {getKindLabel(item)}

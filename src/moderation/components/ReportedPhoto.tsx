@@ -29,7 +29,6 @@ export function ReportedPhoto({ storageKey }: { storageKey: string }) {
       ) : (
         <Image
           source={source}
-          alt={t('queue.photo')}
           accessibilityLabel={t('queue.photo')}
           cachePolicy="none"
           contentFit="contain"

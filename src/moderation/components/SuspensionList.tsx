@@ -2,12 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { getContentStatus } from '@/api/queryView';
-import { getServerUrl } from '@/api/serverUrl';
 import type { Schemas } from '@/api/types';
+import { MemberAvatar } from '@/auth/components/MemberAvatar';
 import { reinstateMember } from '@/moderation/actions';
 import { ActionButton } from '@/moderation/components/ActionButton';
 import { suspensionsQueryOptions } from '@/moderation/queries';
-import { Avatar, ContentState, EmptyState, ListGroupItem, ListRow, PagedList } from '@/ui';
+import { ContentState, EmptyState, ListGroupItem, ListRow, PagedList } from '@/ui';
 
 export function SuspensionList() {
   const { t } = useTranslation('moderation');
@@ -43,12 +43,12 @@ export function SuspensionList() {
 
 function SuspensionRow({ member }: { member: Schemas['Author'] }) {
   const { t } = useTranslation('moderation');
-  const { id, displayName: name, boatName, avatarUrl } = member;
+  const { id, displayName: name, boatName } = member;
   return (
     <ListRow
       title={name}
       subtitle={boatName}
-      leading={<Avatar name={name} uri={avatarUrl && getServerUrl(avatarUrl)} />}
+      leading={<MemberAvatar member={member} />}
       trailing={
         id && (
           <ActionButton

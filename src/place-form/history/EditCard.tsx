@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getServerUrl } from '@/api/serverUrl';
 import type { Schemas } from '@/api/types';
+import { MemberAvatar } from '@/auth/components/MemberAvatar';
 import { formatRelativeTime } from '@/i18n/dates';
 import { joinDetails } from '@/i18n/format';
 import { FieldChanges } from '@/place-form/history/FieldChanges';
 import type { PlaceFields } from '@/places/writes';
-import { Avatar, Card, IconDisc, layoutStyles, spacing, Tag, Text } from '@/ui';
+import { Card, IconDisc, layoutStyles, spacing, Tag, Text } from '@/ui';
 
 export type PlaceEdit = Schemas['PlaceEditResponse'];
 
@@ -24,14 +24,7 @@ export function EditCard({ edit, action }: { edit: PlaceEdit; action?: ReactNode
   return (
     <Card>
       <View style={styles.header}>
-        {author ? (
-          <Avatar
-            name={author.id ? author.displayName : null}
-            uri={author.avatarUrl && getServerUrl(author.avatarUrl)}
-          />
-        ) : (
-          <IconDisc icon="database-import-outline" />
-        )}
+        {author ? <MemberAvatar member={author} /> : <IconDisc icon="database-import-outline" />}
         <View style={layoutStyles.fill}>
           <Text variant="rowTitle" numberOfLines={2}>
             {author?.displayName ?? t('history.import', { source: edit.source })}

@@ -10,7 +10,7 @@ import { PickFailureBanner } from '@/media/components/PickFailureBanner';
 import { pickPhoto, type PickOutcome } from '@/media/pickPhoto';
 import type { PhotoSource } from '@/platform/types';
 import { deleteAvatar, uploadAvatar } from '@/profile/actions';
-import { MemberAvatar } from '@/profile/components/MemberAvatar';
+import { MemberAvatar } from '@/auth/components/MemberAvatar';
 import { ActionMenu, Banner, Button, type MenuAction, showToast, spacing } from '@/ui';
 
 /** `source` is null to remove the avatar. Returns null in that case. */

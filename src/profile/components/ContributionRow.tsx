@@ -5,22 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { formatRelativeTime } from '@/i18n/dates';
 import { joinDetails } from '@/i18n/format';
 import { PhotoThumbnail } from '@/media/components/PhotoThumbnail';
-import type { Contribution, ContributionKind } from '@/profile/queries';
-import { IconDisc, type IconName, ListRow, radii, spacing, Stars, Text, toneColors } from '@/ui';
+import type { Contribution } from '@/profile/queries';
+import { CONTENT_KIND_ICONS, getParentHref } from '@/reports/contentKinds';
+import { IconDisc, ListRow, radii, spacing, Stars, Text, toneColors } from '@/ui';
 
 const LEADING_SIZE = 44;
-
-const KIND_ICONS: Record<ContributionKind, IconName> = {
-  place: 'map-marker-outline',
-  review: 'star-outline',
-  photo: 'camera-outline',
-  note: 'note-text-outline',
-  warning: 'alert-outline',
-  post: 'message-text-outline',
-  thread: 'forum-outline',
-};
-
-const PARENT_PATHS = { place: '/places', group: '/groups', thread: '/threads' } as const;
 
 export function ContributionRow({ contribution }: { contribution: Contribution }) {
   const { t } = useTranslation('profile');
@@ -29,7 +18,7 @@ export function ContributionRow({ contribution }: { contribution: Contribution }
   const labelKey = kind === 'post' && parentType === 'thread' ? 'reply' : kind;
   const icon = (
     <IconDisc
-      icon={KIND_ICONS[kind]}
+      icon={CONTENT_KIND_ICONS[kind]}
       size={LEADING_SIZE}
       color={foreground}
       backgroundColor={background}
@@ -51,7 +40,7 @@ export function ContributionRow({ contribution }: { contribution: Contribution }
           )}
         </View>
       }
-      onPress={() => router.push(`${PARENT_PATHS[parentType]}/${parentId}`)}
+      onPress={() => router.push(getParentHref(parentType, parentId))}
     >
       {stars !== null && <Stars value={stars} />}
       {excerpt ? (

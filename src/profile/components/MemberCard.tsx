@@ -6,7 +6,7 @@ import type { SessionUser } from '@/api/session';
 import { formatMonthAndYear } from '@/i18n/dates';
 import { formatCount } from '@/i18n/format';
 import { IconLine } from '@/profile/components/IconLine';
-import { MemberAvatar } from '@/profile/components/MemberAvatar';
+import { MemberAvatar } from '@/auth/components/MemberAvatar';
 import { useContributionsRefresh } from '@/profile/hooks/useContributionsRefresh';
 import { contributionCountsQueryOptions } from '@/profile/queries';
 import { Card, layoutStyles, Separator, spacing, Stat, Tag, Text } from '@/ui';

@@ -7,7 +7,7 @@ import { getContentStatus } from '@/api/queryView';
 import type { Schemas } from '@/api/types';
 import { MemberGate } from '@/auth/components/MemberGate';
 import { unblockMember } from '@/profile/actions';
-import { MemberAvatar } from '@/profile/components/MemberAvatar';
+import { MemberAvatar } from '@/auth/components/MemberAvatar';
 import { blocksQueryOptions } from '@/profile/queries';
 import {
   Button,

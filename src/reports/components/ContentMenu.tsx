@@ -1,4 +1,4 @@
-import { type ComponentProps, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSessionUser } from '@/api/session';
@@ -8,9 +8,7 @@ import { confirmAndBlock, confirmAndDelete } from '@/reports/actions';
 import { ReportSheet } from '@/reports/components/ReportSheet';
 import { useIsModerator } from '@/reports/hooks/useIsModerator';
 import type { ReportTarget } from '@/reports/writes';
-import { ActionMenu, type ColorName, IconButton } from '@/ui';
-
-type MenuAction = ComponentProps<typeof ActionMenu>['actions'][number];
+import { ActionMenu, type ColorName, IconButton, type MenuAction } from '@/ui';
 
 type Props = ReportTarget & {
   author?: Pick<Schemas['Author'], 'id' | 'displayName'>;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { openAsMember } from '@/auth/guard';
 import { formatDate, formatMonthAndYear } from '@/i18n/dates';
 import { ContentMenu } from '@/reports/components/ContentMenu';
-import { Byline } from '@/reviews/components/Byline';
+import { Byline } from '@/auth/components/Byline';
 import type { ReviewRow } from '@/reviews/hooks/usePlaceReviews';
 import type { Review } from '@/reviews/queries';
 import { reviewWrite } from '@/reviews/writes';

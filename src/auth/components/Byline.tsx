@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getServerUrl } from '@/api/serverUrl';
 import { useSessionUser } from '@/api/session';
 import type { Schemas } from '@/api/types';
+import { MemberAvatar } from '@/auth/components/MemberAvatar';
 import { formatRelativeTime } from '@/i18n/dates';
 import { joinDetails } from '@/i18n/format';
-import { Avatar, layoutStyles, spacing, Text } from '@/ui';
+import { layoutStyles, spacing, Text } from '@/ui';
 
 interface BylineProps {
   /** Defaults to the signed-in member, for content that is not sent yet. */
@@ -16,19 +16,19 @@ interface BylineProps {
   menu?: ReactNode;
 }
 
-/** Who wrote a review, note or warning, and when. */
+/** The author and the age of a review, note, warning or post. */
 export function Byline({ author: givenAuthor, time, menu }: BylineProps) {
-  const { t } = useTranslation(['reviews', 'common']);
+  const { t } = useTranslation();
   const user = useSessionUser();
   const author = givenAuthor ?? user;
   const isViewer = !givenAuthor || givenAuthor.id === user?.id;
   const name = author?.id ? author.displayName : null;
   return (
     <View style={styles.row}>
-      <Avatar name={name} uri={author?.avatarUrl && getServerUrl(author.avatarUrl)} size={36} />
+      <MemberAvatar member={author} size={36} />
       <View style={layoutStyles.fill}>
         <Text variant="label" numberOfLines={2}>
-          {isViewer ? t('you') : (name ?? t('common:formerSailor'))}
+          {isViewer ? t('you') : (name ?? t('formerSailor'))}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
           {joinDetails([author?.boatName, formatRelativeTime(time)])}
