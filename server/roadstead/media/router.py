@@ -1,8 +1,7 @@
 import pathlib
 from typing import Annotated, Any
 
-from fastapi import APIRouter, Form, Path
-from fastapi.responses import FileResponse
+from fastapi import APIRouter, Form, Path, Response
 from sqlmodel import Session
 
 from roadstead.auth.authors import can_moderate
@@ -116,31 +115,37 @@ def answer_warning(
     return idempotency.store_response(load_warning_answers(session, [media_id], member)[media_id])
 
 
-@router.get("/media/{reference}", response_class=FileResponse, responses=JPEG_RESPONSES)
+@router.get("/media/{reference}", response_class=Response, responses=JPEG_RESPONSES)
 def get_image(
     key: StorageKey, session: SessionDependency, settings: SettingsDependency, viewer: Viewer
-) -> FileResponse:
+) -> Response:
     """Return a photo or an avatar. A hidden photo needs a moderator's token."""
     path = get_image_path(settings.media_directory, key, is_thumbnail=False)
     return build_image_response(session, key, path, viewer)
 
 
-@router.get("/media/{reference}/thumbnail", response_class=FileResponse, responses=JPEG_RESPONSES)
+@router.get("/media/{reference}/thumbnail", response_class=Response, responses=JPEG_RESPONSES)
 def get_thumbnail(
     key: StorageKey, session: SessionDependency, settings: SettingsDependency, viewer: Viewer
-) -> FileResponse:
+) -> Response:
     path = get_image_path(settings.media_directory, key, is_thumbnail=True)
     return build_image_response(session, key, path, viewer)
 
 
 def build_image_response(
     session: Session, key: str, path: pathlib.Path, viewer: User | None
-) -> FileResponse:
+) -> Response:
+    not_found_error = NotFoundError(f"No image has key {key}", code="media_not_found")
     is_public = is_image_public(session, key)
-    if not (is_public or can_moderate(viewer)) or not path.is_file():
-        raise NotFoundError(f"No image has key {key}", code="media_not_found")
+    if not (is_public or can_moderate(viewer)):
+        raise not_found_error
+    try:
+        # Read now: a concurrent deletion can remove the file before the response is sent.
+        content = path.read_bytes()
+    except FileNotFoundError:
+        raise not_found_error from None
     headers = {
         "Cache-Control": IMAGE_CACHE_CONTROL if is_public else "no-store",
         "X-Content-Type-Options": "nosniff",
     }
-    return FileResponse(path, media_type="image/jpeg", headers=headers)
+    return Response(content, media_type="image/jpeg", headers=headers)

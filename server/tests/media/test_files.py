@@ -120,3 +120,15 @@ def test_full_temporary_directory_gives_a_retryable_error(client, member, place)
         response = post_photo(client, member, place)
 
     assert (response.status_code, response.json()["code"]) == (503, "storage_unavailable")
+
+
+def test_row_without_a_file_gives_404(client, settings, photo):
+    shutil.rmtree(settings.media_directory)
+
+    assert client.get(f"/media/{photo['storageKey']}").json()["code"] == "media_not_found"
+
+
+def test_malformed_range_header_is_ignored(client, photo):
+    response = client.get(f"/media/{photo['storageKey']}", headers={"Range": "bytes=9-1"})
+
+    assert decode_image(response.content).width == 1280
