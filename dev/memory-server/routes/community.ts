@@ -20,7 +20,9 @@ export function createPost(author: Account, fields: Partial<Post> & { text: stri
     id: fields.id ?? createId(),
     groupId: null,
     threadId: null,
+    userId: author.id,
     author: toAuthor(author),
+    status: 'visible',
     createdAt: new Date().toISOString(),
     ...fields,
   };
@@ -56,6 +58,7 @@ export const threads = defineFixture<Thread>(() => [
   {
     id: '1',
     category: 'anchoring',
+    userId: OTHER_MEMBER.id,
     author: toAuthor(OTHER_MEMBER),
     title: 'Which anchor for weed?',
     text: 'Sample question.',
@@ -129,8 +132,16 @@ export const routes: Route[] = [
     nextCursor: null,
   })),
   defineRoute('post', '/threads', ({ body, requireMember }) => {
-    const { id, author, createdAt } = createPost(requireMember(), body);
-    const thread = { ...body, id, author, replyCount: 0, createdAt, lastActivityAt: createdAt };
+    const { id, userId, author, createdAt } = createPost(requireMember(), body);
+    const thread = {
+      ...body,
+      id,
+      userId,
+      author,
+      replyCount: 0,
+      createdAt,
+      lastActivityAt: createdAt,
+    };
     threads.unshift(thread);
     return thread;
   }),

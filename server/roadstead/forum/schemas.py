@@ -29,6 +29,7 @@ class ThreadRequest(RequestSchema):
 class ThreadResponse(ResponseSchema):
     id: Id
     category: str
+    user_id: Id | None
     author: Author
     title: str
     text: str

@@ -48,6 +48,7 @@ def serialize_thread(thread: Thread, author: User | None) -> ThreadResponse:
     return ThreadResponse(
         id=thread.id,
         category=thread.category,
+        user_id=thread.user_id,
         author=serialize_author(author),
         title=thread.title,
         text=thread.text,

@@ -4,6 +4,7 @@ from typing import Annotated
 from pydantic import Field
 
 from roadstead.auth.schemas import Author
+from roadstead.columns import ContentStatus
 from roadstead.posts.models import MAX_TEXT_LENGTH
 from roadstead.schemas import Id, RequestSchema, ResponseSchema
 
@@ -18,9 +19,11 @@ class PostResponse(ResponseSchema):
     id: Id
     group_id: Id | None
     thread_id: Id | None
+    user_id: Id | None
     author: Author
     text: str
     created_at: datetime
+    status: ContentStatus
 
 
 class PostPage(ResponseSchema):

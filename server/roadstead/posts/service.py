@@ -30,9 +30,11 @@ def serialize_post(post: Post, author: User | None) -> PostResponse:
         id=post.id,
         group_id=post.group_id,
         thread_id=post.thread_id,
+        user_id=post.user_id,
         author=serialize_author(author),
         text=post.text,
         created_at=post.created_at,
+        status=post.status,
     )
 
 

@@ -82,3 +82,9 @@ def test_count_and_activity_follow_the_visible_replies(client, database, author,
     assert list_values(client, f"{path}/posts", "createdAt") == expected_times
     assert thread["replyCount"] == len(expected_times)
     assert thread["lastActivityAt"] == [thread["createdAt"], *expected_times][-1]
+
+
+def test_thread_and_reply_have_the_id_of_their_author(client, author, thread_path):
+    reply = create_post(client, thread_path, author)
+
+    assert reply["userId"] == client.get(thread_path).json()["userId"] == str(author.id)
