@@ -69,6 +69,16 @@ def factory(database):
     return Factory(database)
 
 
+@pytest.fixture
+def member(factory):
+    return factory.create_member()
+
+
+@pytest.fixture
+def place(factory):
+    return factory.create_place()
+
+
 @pytest.fixture(scope="session")
 def shared_live_url(settings):
     with run_live_server(create_app(settings)) as url:

@@ -1,4 +1,4 @@
-"""The daily job that forgets viewers and moves the 30-day window of popularity."""
+"""The daily job that deletes the viewer hashes and moves the 30-day window of popularity."""
 
 from sqlmodel import Session, col, delete, func, select
 

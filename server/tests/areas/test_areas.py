@@ -19,11 +19,6 @@ BBOX = "20,38,21,39"
 
 
 @pytest.fixture
-def member(factory):
-    return factory.create_member()
-
-
-@pytest.fixture
 def place(factory):
     return factory.create_place(lat=38.67, lon=20.79)
 

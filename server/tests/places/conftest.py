@@ -5,11 +5,6 @@ from roadstead.places.lookup import lock_place
 
 
 @pytest.fixture
-def member(factory):
-    return factory.create_member()
-
-
-@pytest.fixture
 def post_place(client, member):
     def send(**fields):
         body = {"name": "Abelike Bay", "type": "anchorage", "lat": 38.6715, "lon": 20.7903}

@@ -5,11 +5,6 @@ from tests.support.contributions import post_note, post_photo, post_review, post
 
 
 @pytest.fixture
-def member(factory):
-    return factory.create_member()
-
-
-@pytest.fixture
 def group_path(database):
     return seed_community(database)
 
