@@ -66,6 +66,7 @@ def load_samples(session: Session, settings: Settings, members: list[User]) -> N
         )
     )
     duplicate.created_by = sailors[3].id
+    duplicate.created_at = now - timedelta(days=3)
     session.add_all([photo, note, review])
     insert_places(session, [duplicate])
     recount_reviews(session, vlicho)

@@ -2,7 +2,7 @@ import { api, unwrap } from '@/api/client';
 import { getErrorMessage } from '@/api/errorMessages';
 import { i18n } from '@/i18n';
 import { getAdapters } from '@/platform/adapters';
-import { invalidateMemberQueries } from '@/reports/invalidation';
+import { invalidateAllQueries, invalidateMemberQueries } from '@/reports/invalidation';
 import type { ReportTarget } from '@/reports/writes';
 import { showToast } from '@/ui';
 
@@ -44,6 +44,19 @@ export function confirmAndDelete(
     confirmLabel: i18n.t('common:actions.delete'),
     doneMessage: i18n.t('reports:delete.done'),
     run: deleteItem,
+  });
+}
+
+export function confirmAndHide(target: ReportTarget): Promise<boolean> {
+  return confirmAndRun({
+    title: i18n.t('reports:hide.title'),
+    message: i18n.t('reports:hide.message'),
+    confirmLabel: i18n.t('reports:hide.action'),
+    doneMessage: i18n.t('reports:hide.done'),
+    async run() {
+      await unwrap(api.POST('/moderation/decisions', { body: { ...target, decision: 'hide' } }));
+      invalidateAllQueries();
+    },
   });
 }
 

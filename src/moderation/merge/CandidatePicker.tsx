@@ -74,7 +74,7 @@ export function CandidatePicker({ place, onSelect }: Props) {
           <ListGroupItem isFirst={index === 0} isLast={index === candidates.length - 1}>
             <PlaceRow
               place={item}
-              details="location"
+
               origin={place}
               onPress={() => onSelect(item.id)}
             />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatLatitude, formatLongitude } from '@/geo';
 import { formatCount } from '@/i18n/format';
 import { formatField } from '@/place-form/history/formatField';
 import type { PlaceDetail } from '@/places/types';
@@ -8,8 +9,8 @@ import { getFieldLabel, PLACE_FIELD_NAMES } from '@/places/writes';
 import { useDepthUnit } from '@/settings/store';
 import { Card, layoutStyles, Separator, spacing, Tag, Text } from '@/ui';
 
-// The names head the columns, and `lat` formats the whole position.
-const COMPARED_FIELDS = PLACE_FIELD_NAMES.filter((name) => name !== 'name' && name !== 'lon');
+// The names head the columns, and the position needs a line for each coordinate.
+const COMPARED_FIELDS = PLACE_FIELD_NAMES.filter((name) => !['name', 'lat', 'lon'].includes(name));
 
 type Props = { keptPlace: PlaceDetail; duplicate: PlaceDetail };
 
@@ -18,6 +19,10 @@ export function ComparisonTable({ keptPlace, duplicate }: Props) {
   const depthUnit = useDepthUnit();
   const places = [keptPlace, duplicate];
   const rows = [
+    {
+      label: getFieldLabel('lat'),
+      values: places.map(({ lat, lon }) => `${formatLatitude(lat)}\n${formatLongitude(lon)}`),
+    },
     ...COMPARED_FIELDS.map((name) => ({
       label: getFieldLabel(name),
       values: places.map((place) => formatField(place, name, depthUnit)),

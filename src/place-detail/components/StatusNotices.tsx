@@ -9,7 +9,7 @@ import { Banner, Card, StoredDataNotice, Tag, Text } from '@/ui';
 
 /** Says how complete, recent and trustworthy the details are. */
 export function StatusNotices({ view, onRetry }: { view: LoadedPlaceView; onRetry: () => void }) {
-  const { t } = useTranslation(['placeDetail', 'common']);
+  const { t } = useTranslation(['placeDetail', 'common', 'moderation']);
   const isOnline = useIsOnline();
   const entry = useQueuedWrites(createPlaceWrite).find(({ id }) => id === view.place.id);
 
@@ -36,6 +36,9 @@ export function StatusNotices({ view, onRetry }: { view: LoadedPlaceView; onRetr
   return (
     <>
       {!isOnline && <StoredDataNotice updatedAt={view.fetchedAt} />}
+      {view.place.status === 'hidden' && (
+        <Banner tone="caution" icon="eye-off-outline" message={t('moderation:hiddenPlace')} />
+      )}
       {view.hasPendingEdit && <Tag tone="caution" icon="clock-outline" label={t('pendingEdit')} />}
       {!view.place.isConfirmed && <Banner icon="help-circle-outline" message={t('unconfirmed')} />}
     </>

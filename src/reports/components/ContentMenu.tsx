@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSessionUser } from '@/api/session';
 import type { Schemas } from '@/api/types';
 import { requireMember } from '@/auth/guard';
-import { confirmAndBlock, confirmAndDelete } from '@/reports/actions';
+import { confirmAndBlock, confirmAndDelete, confirmAndHide } from '@/reports/actions';
 import { ReportSheet } from '@/reports/components/ReportSheet';
 import { useIsModerator } from '@/reports/hooks/useIsModerator';
 import type { ReportTarget } from '@/reports/writes';
@@ -51,6 +51,13 @@ export function ContentMenu({
       label: t('block.action', { name: displayName }),
       onPress: () =>
         requireMember(() => confirmAndBlock(id, displayName), { allowsUnverifiedEmail: true }),
+    });
+  }
+  if (isModerator && !isAuthor) {
+    actions.push({
+      icon: 'eye-off-outline',
+      label: t('hide.action'),
+      onPress: () => confirmAndHide({ targetType, targetId }),
     });
   }
   if (onDelete && (isAuthor || isModerator)) {
