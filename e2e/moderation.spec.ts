@@ -13,6 +13,7 @@ test('a photo that three members report leaves the place and enters the queue', 
   page,
   openOtherApp,
 }) => {
+  test.slow(); // It opens three apps.
   const [author, moderator, lastReporter, ...reporters] = await Promise.all([
     createMember(),
     createModerator(),
