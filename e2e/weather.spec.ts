@@ -41,10 +41,11 @@ test('Tonight follows the shelter directions of the place', async ({ app, page }
   const card = getPanel(page, 'Shelter');
 
   await app.open(await createAnchorage({ shelterFrom: ['W', 'NW', 'N'] }));
-  await expect(card.getByText('Sheltered tonight · sample')).toBeVisible();
+  await expect(card.getByText('Sheltered tonight')).toBeVisible();
+  await expect(card.getByText(/Sample data/)).toBeVisible();
 
   await app.open(await createAnchorage({ shelterFrom: ['S'] }));
-  await expect(card.getByText('Open to NW now · sample')).toBeVisible();
+  await expect(card.getByText('Open to NW now')).toBeVisible();
 });
 
 test('a place near a tide station shows the next four waters', async ({ app, page }) => {

@@ -12,7 +12,7 @@ import type { Insets, MapStyle, Viewport } from '@/map-page/protocol';
 import { findImageryAt } from '@/map-page/tileGrid';
 import { spacing, Text } from '@/ui';
 
-const SCALE_BAR_MAX_WIDTH = 90;
+const SCALE_BAR_MAX_WIDTH = 70;
 /** From this zoom, one pixel of the bundled satellite picture is over 50 px wide. */
 const COARSE_IMAGERY_MIN_ZOOM = 10;
 const MAX_FONT_SCALE = 1.2;
@@ -50,23 +50,30 @@ export function ChartLegend(props: Props): ReactElement {
     viewport.zoom >= COARSE_IMAGERY_MIN_ZOOM &&
     findImageryAt(imagery, viewport).length === 0;
   const imageryCredits = new Set(listVisibleImagery(props).map((set) => set.attribution));
-  const chipStyle = [styles.chip, { backgroundColor: palette.labelHalo }];
-  const textStyle = [styles.text, { color: palette.placeLabel }];
+  const textStyle = [
+    styles.text,
+    { color: palette.townLabel, textShadowColor: palette.labelHalo },
+  ];
 
   return (
     <View
       style={[styles.legend, { left: insets.left, right: insets.right, bottom: insets.bottom }]}
     >
       <ChartNotice tileStatus={tileStatus} isImageryCoarse={isImageryCoarse} />
-      {scaleBar && (
-        <View style={chipStyle}>
-          <View style={[styles.bar, { width: scaleBar.width, borderColor: palette.placeLabel }]} />
-          <Text weight="medium" isTabular maxFontSizeMultiplier={MAX_FONT_SCALE} style={textStyle}>
-            {t('scale', { distance: scaleBar.nauticalMiles })}
-          </Text>
-        </View>
-      )}
-      <View style={chipStyle}>
+      <View style={styles.row}>
+        {scaleBar && (
+          <View style={styles.scale}>
+            <View style={[styles.bar, { width: scaleBar.width, borderColor: palette.townLabel }]} />
+            <Text
+              weight="semibold"
+              isTabular
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={textStyle}
+            >
+              {t('scale', { distance: scaleBar.nauticalMiles })}
+            </Text>
+          </View>
+        )}
         <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={textStyle}>
           {joinDetails([t(`attribution.${mapStyle}`), ...imageryCredits, t('notForNavigation')])}
         </Text>
@@ -79,20 +86,12 @@ const styles = StyleSheet.create({
   legend: {
     position: 'absolute',
     alignItems: 'flex-start',
-    gap: 3,
     paddingHorizontal: spacing.md,
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.xs,
     pointerEvents: 'none',
   },
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 5,
-    maxWidth: '100%',
-    paddingHorizontal: 5,
-    paddingVertical: 1,
-    borderRadius: 5,
-  },
-  text: { flexShrink: 1, fontSize: 10.5, lineHeight: 14 },
-  bar: { height: 5, borderWidth: 1.25, borderTopWidth: 0 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, maxWidth: '100%' },
+  scale: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  text: { flexShrink: 1, fontSize: 9.5, lineHeight: 13, textShadowRadius: 3 },
+  bar: { height: 4, borderWidth: 1, borderTopWidth: 0 },
 });

@@ -24,7 +24,7 @@ export function ClimatologySummary({ climatology }: { climatology: Schemas['Clim
         <Stat
           label={t('climatology.pressure')}
           value={formatValue(pressureHpa)}
-          unit={t('panel.rows.pressureHpa')}
+          unit={t('panel.hectopascals')}
         />
       </View>
       <Text variant="caption" color="textSecondary">

@@ -3,15 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { type NativeScrollEvent, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { formatClockTime, formatWeekday } from '@/i18n/dates';
-import { createThemedStyles, spacing, Text } from '@/ui';
+import { createThemedStyles } from '@/ui';
 import { MAX_FONT_SCALE } from '@/ui/theme/typography';
 import { DayTabs } from '@/weather/components/DayTabs';
-import { FORECAST_ROWS } from '@/weather/components/forecastRows';
+import { ForecastLabels } from '@/weather/components/ForecastLabels';
+import { FORECAST_ROWS, HEADING_HEIGHT } from '@/weather/components/forecastRows';
 import { type ForecastDay, groupStepsByDay } from '@/weather/forecastSteps';
 import { formatDirection, formatValue } from '@/weather/format';
 import type { ForecastStep } from '@/weather/types';
 
-const MIN_COLUMN_WIDTH = 39;
+const LABEL_WIDTH = 50;
+const MIN_COLUMN_WIDTH = 40;
 
 interface ForecastTableProps {
   steps: readonly ForecastStep[];
@@ -32,6 +34,7 @@ export function ForecastTable({ steps, today }: ForecastTableProps) {
   const columnWidth =
     visibleColumnCount > 0 ? viewportWidth / visibleColumnCount : MIN_COLUMN_WIDTH * scale;
   const days = groupStepsByDay(steps, today);
+  const dayStartIndexes = new Set(days.slice(1).map((day) => day.firstStepIndex));
   const selectedDay = days.find(({ date }) => date === scrolledDate) ?? days[0];
   const rows = FORECAST_ROWS.filter(
     ({ key, isOptional }) => !isOptional || steps.some((step) => step[key] !== null),
@@ -63,16 +66,8 @@ export function ForecastTable({ steps, today }: ForecastTableProps) {
   return (
     <>
       <DayTabs days={days} today={today} selectedDate={selectedDay.date} onSelect={scrollToDay} />
-      <View style={styles.table}>
-        <View aria-hidden>
-          {rows.map(({ key, height }) => (
-            <View key={key} style={[styles.labelCell, { height: height * scale }]}>
-              <Text variant="caption" color="textSecondary">
-                {t(`panel.rows.${key}`)}
-              </Text>
-            </View>
-          ))}
-        </View>
+      <View style={{ paddingLeft: LABEL_WIDTH * scale }}>
+        <ForecastLabels rows={rows} fontScale={scale} />
         <ScrollView
           ref={scrollView}
           horizontal
@@ -93,11 +88,15 @@ export function ForecastTable({ steps, today }: ForecastTableProps) {
               aria-label={describeStep(step)}
               style={{ width: columnWidth }}
             >
-              {index > 0 && days.some((day) => day.firstStepIndex === index) && (
-                <View style={styles.daySeparator} />
-              )}
-              {rows.map(({ key, height, renderCell }) => (
-                <View key={key} style={[styles.cell, { height: height * scale }]}>
+              {rows.map(({ key, heading, height, renderCell }) => (
+                <View
+                  key={key}
+                  style={[
+                    styles.cell,
+                    { height: height * scale, marginTop: heading ? HEADING_HEIGHT * scale : 0 },
+                  ]}
+                >
+                  {dayStartIndexes.has(index) && <View style={styles.daySeparator} />}
                   {renderCell(step)}
                 </View>
               ))}
@@ -110,13 +109,12 @@ export function ForecastTable({ steps, today }: ForecastTableProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  table: { flexDirection: 'row', gap: spacing.xs },
-  labelCell: { justifyContent: 'center' },
   cell: { alignItems: 'center', justifyContent: 'center' },
   daySeparator: {
     position: 'absolute',
     top: 0,
     bottom: 0,
+    left: 0,
     width: 1,
     backgroundColor: colors.border,
   },

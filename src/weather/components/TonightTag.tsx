@@ -31,7 +31,8 @@ export function TonightTag({ place, variant }: TonightTagProps) {
     // An open result names its own direction, which can differ from the strongest wind's.
     cardWind && shelter.result !== 'open' && (isSevere ? formatWindAndGusts : formatWind)(cardWind),
     cardWind && formatMissingVariables(cardWind),
-    wind?.isSample && t('tonight.sample'),
+    // Under a heading, `TonightSummary` labels sample data.
+    variant !== 'heading' && wind?.isSample && t('tonight.sample'),
   ]);
   return <Tag label={label} {...VERDICT_STYLES[shelter.result]} />;
 }

@@ -1,15 +1,21 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { i18n } from '@/i18n';
 import { formatClockTime } from '@/i18n/dates';
 import { radii, Text, toneColors, useTheme } from '@/ui';
 import { WindArrow } from '@/weather/components/WindArrow';
-import { formatDirection, formatValue } from '@/weather/format';
+import { formatDirection, formatValue, MISSING_VALUE } from '@/weather/format';
 import type { ForecastStep } from '@/weather/types';
 import { getWindTone } from '@/weather/windScale';
 
+/** In points, before text scaling. */
+export const HEADING_HEIGHT = 28;
+
 export interface ForecastRow {
   key: keyof ForecastStep;
+  /** Set on the first row of a group. */
+  heading?: 'wind' | 'waves' | 'pressure';
   /** In points, before text scaling. */
   height: number;
   /** An optional row is omitted when no step has its variable. */
@@ -44,12 +50,17 @@ const renderSecondaryValue = (value: string) => (
 export const FORECAST_ROWS: ForecastRow[] = [
   {
     key: 'time',
-    height: 26,
-    renderCell: ({ time }) => renderSecondaryValue(`${formatClockTime(time).slice(0, 2)}h`),
+    height: 22,
+    renderCell: ({ time }) => (
+      <Text variant="caption" weight="semibold" isTabular>
+        {`${formatClockTime(time).slice(0, 2)}h`}
+      </Text>
+    ),
   },
   {
     key: 'windDeg',
-    height: 46,
+    heading: 'wind',
+    height: 42,
     renderCell: ({ windDeg }) => (
       <>
         {windDeg !== null && <WindArrow fromDeg={windDeg} />}
@@ -58,23 +69,34 @@ export const FORECAST_ROWS: ForecastRow[] = [
     ),
   },
   { key: 'windKn', height: 34, renderCell: ({ windKn }) => <WindSpeedCell windKn={windKn} /> },
-  { key: 'gustKn', height: 28, renderCell: ({ gustKn }) => renderValue(formatValue(gustKn)) },
-  { key: 'waveM', height: 28, renderCell: ({ waveM }) => renderValue(formatValue(waveM, 1)) },
+  { key: 'gustKn', height: 26, renderCell: ({ gustKn }) => renderValue(formatValue(gustKn)) },
+  {
+    key: 'waveM',
+    heading: 'waves',
+    height: 26,
+    renderCell: ({ waveM }) => renderValue(formatValue(waveM, 1)),
+  },
   {
     key: 'waveDeg',
-    height: 22,
+    height: 24,
     isOptional: true,
     renderCell: ({ waveDeg }) => renderSecondaryValue(formatDirection(waveDeg)),
   },
   {
     key: 'wavePeriodS',
-    height: 22,
+    height: 24,
     isOptional: true,
-    renderCell: ({ wavePeriodS }) => renderSecondaryValue(formatValue(wavePeriodS)),
+    renderCell: ({ wavePeriodS }) =>
+      renderSecondaryValue(
+        wavePeriodS === null
+          ? MISSING_VALUE
+          : i18n.t('weather:panel.seconds', { value: formatValue(wavePeriodS) }),
+      ),
   },
   {
     key: 'pressureHpa',
-    height: 26,
+    heading: 'pressure',
+    height: 24,
     renderCell: ({ pressureHpa }) => renderSecondaryValue(formatValue(pressureHpa)),
   },
 ];
