@@ -1,6 +1,7 @@
 import type { NearbyOrder } from '@/nearby/store';
 import { compareByPopularity } from '@/places/sorting';
 import type { PlaceSummary } from '@/places/types';
+import { getShelterDirections } from '@/weather/overnightShelter';
 
 /** The forecasts of this many places are one request of about 30 kB. */
 export const MAX_ROW_COUNT = 30;
@@ -8,7 +9,7 @@ export const MAX_ROW_COUNT = 30;
 const NEAREST_ROW_COUNT = 10;
 
 function hasShelterDirections(place: PlaceSummary): boolean {
-  return place.shelterFrom.length > 0 || place.estimatedShelterFrom.length > 0;
+  return getShelterDirections(place).points.length > 0;
 }
 
 /** Chooses the places to list from `places`, which must be sorted nearest first. */

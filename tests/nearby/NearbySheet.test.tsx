@@ -1,10 +1,12 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
+import { PREFETCH_DELAY_MS } from '@/nearby/hooks/useForecastPrefetch';
 import { NO_FILTERS } from '@/places/filters/filters';
 import { applyFilters } from '@/places/filters/store';
 
 import { createErrorResponse } from '../../dev/memory-server/errors';
 import { createPlace, places } from '../../dev/memory-server/placeFixtures';
+import { createForecast } from '../../dev/memory-server/weatherFixtures';
 import { fakeAdapters } from '../support/fakeAdapters';
 import { BOAT, panMapTo, pressButton, renderMap } from '../support/map';
 import { goOffline, overrideRoute, sentRequests } from '../support/network';
@@ -28,13 +30,47 @@ async function selectOrder(name: string): Promise<void> {
   await advanceTime(500);
 }
 
-test('collapsed, it gives the closest distance and requests no forecast', async () => {
+test('collapsed, it gives the closest distance', async () => {
   await renderMap();
   await panMapTo(BOAT);
   await advanceTime(1000);
 
   expect(getHeader()).toHaveTextContent(/From your boat.*Closest 2\.4 NM/);
+});
+
+test('collapsed, it requests no forecast before the prefetch delay', async () => {
+  await renderMap();
+  await panMapTo(BOAT);
+  await advanceTime(1000);
+
   expect(listForecastRequests()).toEqual([]);
+});
+
+test('Tonight works offline although the sheet was never opened online', async () => {
+  await renderMap();
+  await panMapTo(BOAT);
+  await advanceTime(PREFETCH_DELAY_MS);
+  await advanceTime(1000);
+  goOffline();
+
+  await expandSheet();
+
+  expect(screen.getByText(/^Until 08:00: NW 14 kn/)).toBeOnTheScreen();
+  expect(screen.queryByText('Tonight not known')).toBeNull();
+});
+
+test('the summary uses a farther place when the nearest has no forecast', async () => {
+  const items = [{ placeId: '3', ...createForecast() }];
+  overrideRoute('GET /forecasts', () => Response.json({ items }));
+  for (const id of ['1', '2']) {
+    overrideRoute(`GET /places/${id}/forecast`, () => createErrorResponse(404, 'place_not_found'));
+  }
+  await renderMap();
+  await panMapTo(BOAT);
+
+  await expandSheet();
+
+  expect(screen.getByText(/^Until 08:00: NW 14 kn/)).toBeOnTheScreen();
 });
 
 test('expanding it loads every forecast in one request', async () => {
@@ -91,6 +127,17 @@ test('the filters apply to the list', async () => {
 
   expect(listRowNames()).toEqual(['Vathi Marina']);
   expect(screen.getByText('Your filters apply.')).toBeOnTheScreen();
+});
+
+test('with no match in range, it names the filters as the cause', async () => {
+  places.push(createPlace({ id: '5', name: 'Far Marina', lat: 39.6, services: ['pump-out'] }));
+  applyFilters({ ...NO_FILTERS, services: ['pump-out'] });
+  await renderMap();
+  await panMapTo(BOAT);
+
+  await expandSheet();
+
+  expect(screen.getByText(/^No place within 20 NM is known to match/)).toBeOnTheScreen();
 });
 
 test('far from every place, it lists the closest and invites adding one', async () => {

@@ -5,6 +5,7 @@ import Animated from 'react-native-reanimated';
 import type { Position } from '@/geo';
 import { NearbyHeader } from '@/nearby/components/NearbyHeader';
 import { NearbyList } from '@/nearby/components/NearbyList';
+import { useForecastPrefetch } from '@/nearby/hooks/useForecastPrefetch';
 import { useNearby } from '@/nearby/hooks/useNearby';
 import { SLIDE_DURATION_MS, useSheetDrag } from '@/nearby/hooks/useSheetDrag';
 import type { MapArea } from '@/nearby/origin';
@@ -37,6 +38,7 @@ export function NearbySheet({
 }: NearbySheetProps) {
   const styles = useStyles();
   const nearby = useNearby(filteredPlaces, area);
+  useForecastPrefetch(nearby);
   const travel = expandedHeight - collapsedHeight;
   const { gesture, slideStyle, isDragging } = useSheetDrag({
     travel,
@@ -44,7 +46,7 @@ export function NearbySheet({
     onExpandedChange,
   });
   const wasExpanded = useDebouncedValue(isExpanded, SLIDE_DURATION_MS);
-  // The list requests forecasts, so it is mounted only while part of it is on the screen.
+  // The list requests forecasts at once, so it is mounted only while part of it is on the screen.
   const isListVisible = isExpanded || wasExpanded || isDragging;
 
   return (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatDistance } from '@/geo';
 import { formatCount } from '@/i18n/format';
 import { NEARBY_RADIUS_METERS } from '@/nearby/findNearbyPlaces';
+import { useForecastPlace } from '@/nearby/hooks/useForecastPlace';
 import type { Nearby } from '@/nearby/hooks/useNearby';
 import type { NearbyOrder } from '@/nearby/store';
 import { spacing, Text } from '@/ui';
@@ -16,6 +17,10 @@ interface NearbySummaryProps {
   isFiltered: boolean;
 }
 
+function NearbyWind({ places }: Pick<Nearby, 'places'>) {
+  return <TonightSummary place={useForecastPlace(places)} />;
+}
+
 /** Says what the list is based on, and what it leaves out. */
 export function NearbySummary({ nearby, order, isFiltered }: NearbySummaryProps) {
   const { t } = useTranslation('nearby');
@@ -24,7 +29,7 @@ export function NearbySummary({ nearby, order, isFiltered }: NearbySummaryProps)
   const count = places.length;
 
   function describeSelection(): string | null {
-    if (isBeyondRadius) return t('beyondRadius', { radius });
+    if (isBeyondRadius) return t(isFiltered ? 'noMatchInRadius' : 'beyondRadius', { radius });
     if (order === 'popular') return t('popularSummary', { radius });
     if (order === 'tonight') return null;
     return t('nearestSummary', { count, countText: formatCount(count), radius });
@@ -32,13 +37,13 @@ export function NearbySummary({ nearby, order, isFiltered }: NearbySummaryProps)
 
   const sentences = [
     describeSelection(),
-    isFiltered && t('filtered'),
+    isFiltered && !isBeyondRadius && t('filtered'),
     status !== 'stored' && t('incomplete'),
   ].filter(Boolean);
 
   return (
     <View style={styles.summary}>
-      {order === 'tonight' && !isBeyondRadius && <TonightSummary place={places[0]} />}
+      {order === 'tonight' && !isBeyondRadius && <NearbyWind places={places} />}
       {sentences.length > 0 && (
         <Text variant="detail" color="textSecondary">
           {sentences.join(' ')}
