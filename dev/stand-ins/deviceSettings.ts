@@ -32,8 +32,8 @@ export const TOKEN_KEY = 'preview.token';
 
 export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
   apiUrl: null,
-  // The Bay of Palma, Mallorca.
-  boat: { lat: 39.5, lon: 2.6, accuracyM: 12, headingDeg: 245 },
+  // Off Meganisi, among the sample places.
+  boat: { lat: 38.7, lon: 20.755, accuracyM: 12, headingDeg: 140 },
   locationPermission: 'granted',
   isPhotoAccessAllowed: true,
   canCall: true,

@@ -5,12 +5,11 @@ import {
   createPlace,
   fillReview,
   getButton,
+  LONG_NAME,
   scrollPlaceTo,
 } from '../support/contributions';
 import { expect, test } from '../support/screenshots';
 import { createApiClient, createMember, signInSampleMember } from '../support/server';
-
-const LONG_NAME = 'Ormos Agiou Ioannou tou Theologou, north-west cove behind the chapel';
 
 async function findPlacePath(name: string): Promise<string> {
   const { data } = await createApiClient().GET('/places', { params: { query: { q: name } } });
@@ -54,7 +53,7 @@ test('other kinds of place', async ({ app, page, capture }) => {
   await capture('imported');
   await scrollPlaceTo(page, getHeading(page, 'Sailors’ notes'));
   await capture('no-reviews');
-  const fields = { name: LONG_NAME, depthMinM: 3.5, depthMaxM: 12.5 };
+  const fields = { name: LONG_NAME, lat: 38.17, lon: 20.47, depthMinM: 3.5, depthMaxM: 12.5 };
   await app.restart(`/places/${await createPlace(await createMember(), fields)}`);
   await waitForText(page, 'Add the first photo');
   await capture('long-name');

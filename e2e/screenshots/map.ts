@@ -1,3 +1,4 @@
+import { createPlace, LONG_NAME } from '../support/contributions';
 import {
   applyFilters,
   getBoatMarker,
@@ -8,6 +9,7 @@ import {
   getSearchField,
 } from '../support/map';
 import { expect, test } from '../support/screenshots';
+import { createMember } from '../support/server';
 
 const OFF_MEGANISI = { lat: 38.7, lon: 20.755, headingDeg: 140 };
 const OPEN_SEA = { lat: 40.6, lon: 6.2, headingDeg: 120 };
@@ -104,4 +106,39 @@ test('places not loaded', async ({ app, page, capture }) => {
   await app.goOffline();
   await getNearbyHeader(page).click();
   await capture('nearby-offline');
+});
+
+test('filter sheet', async ({ app, page, capture }) => {
+  await app.open('/', { boat: OFF_MEGANISI });
+  await expect(getNearbyHeader(page)).toContainText('Closest');
+  await page.getByRole('button', { name: /^Filters/ }).click();
+  for (const name of ['Marina', 'Water']) {
+    await page.getByRole('checkbox', { name, exact: true }).click();
+  }
+  await capture('filters');
+});
+
+test('a long name in search, on the card and in Nearby', async ({ app, page, capture }) => {
+  const position = { lat: 36.95, lon: 21.665 };
+  await createPlace(await createMember(), {
+    ...position,
+    name: LONG_NAME,
+    depthMinM: 3.5,
+    depthMaxM: 12.5,
+    seabed: 'mixed',
+    shelterFrom: ['S', 'SW'],
+    services: ['water'],
+    amenities: ['grocery', 'restaurant'],
+  });
+  await app.open('/', { boat: { lat: position.lat, lon: position.lon + 0.02 } });
+  await getNearbyHeader(page).click();
+  await expect(getNearbyRow(page, LONG_NAME)).toContainText('sample');
+  await capture('nearby-long-name');
+  await getSearchField(page).fill('theologou');
+  await page
+    .getByRole('button', { name: /Theologou.*Greece/ })
+    .first()
+    .click();
+  await expect(getPreviewCard(page)).toContainText('sample');
+  await capture('card-long-name');
 });

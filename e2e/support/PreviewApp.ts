@@ -19,13 +19,15 @@ export type OpenOptions = {
   isFirstRun?: boolean;
 };
 
+const BAY_OF_PALMA = { lat: 39.5, lon: 2.6 };
+
 const toBoatPosition = (boat: Boat) => ({ headingDeg: 245, accuracyM: 12, ...boat });
 const serializeState = (value: object) => JSON.stringify({ version: 1, value });
 
 function createStorageItems({ member, boat, device, isFirstRun }: OpenOptions) {
   const settings = {
     apiUrl: getStack().apiUrl,
-    ...(boat && { boat: toBoatPosition(boat) }),
+    boat: toBoatPosition(boat ?? BAY_OF_PALMA),
     ...device,
   };
   return {

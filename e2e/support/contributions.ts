@@ -5,6 +5,8 @@ import type { Schemas } from '@/api/types';
 import { expect } from './fixtures';
 import type { Member } from './server';
 
+export const LONG_NAME = 'Ormos Agiou Ioannou tou Theologou, north-west cove behind the chapel';
+
 /** Creates an anchorage off Meganisi, unless `fields` say otherwise, and returns its id. */
 export async function createPlace(
   member: Member,

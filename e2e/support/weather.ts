@@ -1,21 +1,18 @@
-import { randomInt } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
 import type { Schemas } from '@/api/types';
 
 import { createMember } from './server';
 
-/** The sample run gives a NW breeze here tonight. No tide station is in range. */
-export const LEFKADA = { lat: 38.672, lon: 20.79 };
+/** Has a NW breeze tonight, no tide station in range, and is 50 NM from the sample places. */
+const ZAKYNTHOS = { lat: 37.8, lon: 20.905 };
 /** The Trieste tide station is in range. */
 export const GULF_OF_TRIESTE = { lat: 45.6, lon: 13.62 };
 
 export async function createAnchorage(fields: Partial<Schemas['PlaceCreate']>): Promise<string> {
   const member = await createMember();
-  const name = `Sample Bay ${randomInt(1000)}`;
   const { data: place } = await member.api.POST('/places', {
-    body: { name, type: 'anchorage', allowDuplicate: true, ...LEFKADA, ...fields },
+    body: { name: 'Sample Bay', type: 'anchorage', allowDuplicate: true, ...ZAKYNTHOS, ...fields },
   });
   return `/places/${place!.id}`;
 }
