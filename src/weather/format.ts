@@ -38,16 +38,25 @@ export function formatWindAndGusts(wind: OvernightWind): string {
   return t('tonight.gusts', { wind: formatWind(wind), gust: formatValue(wind.gustKn) });
 }
 
-/** "SE to NW", clockwise, for one arc of four points or more. Otherwise "N, NE and S". */
-export function formatCompassPoints(points: readonly CompassPoint[]): string {
+/** Returns `points` clockwise from the start of their arc, or null unless they form one arc. */
+function findArc(points: readonly CompassPoint[]): CompassPoint[] | null {
   const getNeighbour = (point: CompassPoint, step: number) =>
     getCompassPoint(getCompassDegrees(point) + (step * 360) / COMPASS_POINTS.length);
   const arcStarts = points.filter((point) => !points.includes(getNeighbour(point, -1)));
-  if (arcStarts.length !== 1) return formatList(sortCompassPoints(points));
-  const arc = points.map((_, index) => getNeighbour(arcStarts[0], index));
-  return arc.length < MIN_RANGE_POINT_COUNT
-    ? formatList(arc)
-    : t('shelter.range', { first: arc[0], last: arc[arc.length - 1] });
+  return arcStarts.length === 1 ? points.map((_, step) => getNeighbour(arcStarts[0], step)) : null;
+}
+
+/** "NW, N and NE". */
+export function formatCompassList(points: readonly CompassPoint[]): string {
+  return formatList(findArc(points) ?? sortCompassPoints(points));
+}
+
+/** "SE to NW", clockwise, for one arc of four points or more. Otherwise a list. */
+export function formatCompassPoints(points: readonly CompassPoint[]): string {
+  const arc = findArc(points);
+  return arc && arc.length >= MIN_RANGE_POINT_COUNT
+    ? t('shelter.range', { first: arc[0], last: arc[arc.length - 1] })
+    : formatCompassList(points);
 }
 
 /** "No gust or wave forecast". Null when every variable was considered. */

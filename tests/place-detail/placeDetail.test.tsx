@@ -2,10 +2,13 @@ import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
+import { queryClient } from '@/api/queryClient';
+import { getPlaceQueryKey } from '@/places/queries';
 import { createPlaceWrite } from '@/places/writes';
 import { enqueueWrite } from '@/sync/actions';
 
 import { MEMBER } from '../../dev/memory-server/accounts';
+import { createErrorResponse } from '../../dev/memory-server/errors';
 import { createPlace, places } from '../../dev/memory-server/placeFixtures';
 import { chooseMenuAction, pressButton } from '../support/contributions';
 import { fakeAdapters } from '../support/fakeAdapters';
@@ -110,6 +113,26 @@ test('an anchorage invites its missing depth and seabed, and no phone number', a
   await openNewPlace({ type: 'anchorage' });
 
   expect(await screen.findByText('Add its depth and seabed for the next crew.')).toBeOnTheScreen();
+});
+
+test('the invitation opens the form at the step that has the missing facts', async () => {
+  places.push(createPlace({ id: '90', name: 'Test Harbour', type: 'port', depthMinM: 3 }));
+  await renderApp('/places/90', { user: MEMBER });
+
+  await pressButton(/Know this place/);
+
+  expect(await screen.findByRole('tab', { name: 'Services', selected: true })).toBeOnTheScreen();
+});
+
+test('a stored place that the server fails to refresh shows its age', async () => {
+  await renderApp('/places/1');
+  await screen.findByRole('heading', { name: 'Abelike Bay' });
+  overrideRoute('GET /places/1', () => createErrorResponse(503, 'unavailable'));
+
+  act(() => void queryClient.invalidateQueries({ queryKey: getPlaceQueryKey('1') }));
+  await advanceTime(10_000);
+
+  expect(await screen.findByText(/could not be updated.*stored just now/)).toBeOnTheScreen();
 });
 
 test('offline, a place never opened shows its warning count and what is not stored', async () => {

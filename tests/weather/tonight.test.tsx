@@ -44,6 +44,24 @@ test('the card uses the forecast that the list loaded', async () => {
   expect(listForecastRequests()).toHaveLength(1);
 });
 
+test('the card gives the wind at a place whose shelter is not known', async () => {
+  await renderWithProviders(<TonightTag place={PLACES[2]} variant="card" />);
+
+  expect(await screen.findByText('Shelter not known · NW 14 kn · sample')).toBeOnTheScreen();
+});
+
+test.each([
+  [['NW'], /Shelter from NW\.\sOpen to all other directions\./],
+  [['E', 'SE', 'S', 'SW'], /Shelter from E to SW\.\sOpen to W, NW, N and NE\./],
+] as const)('the shelter card describes shelter from %j', async (points, expectedText) => {
+  const place = { ...PLACES[0], shelterFrom: [...points] };
+
+  await renderWithProviders(<ShelterCard place={place} onEditShelter={jest.fn()} />);
+
+  await screen.findByText(/^Until 08:00/);
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 test('over 100 places are split between requests', async () => {
   await Promise.all(Array.from({ length: 150 }, (_, index) => loadForecast(String(index + 1))));
 

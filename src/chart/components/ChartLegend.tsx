@@ -50,10 +50,7 @@ export function ChartLegend(props: Props): ReactElement {
     viewport.zoom >= COARSE_IMAGERY_MIN_ZOOM &&
     findImageryAt(imagery, viewport).length === 0;
   const imageryCredits = new Set(listVisibleImagery(props).map((set) => set.attribution));
-  const textStyle = [
-    styles.text,
-    { color: palette.townLabel, textShadowColor: palette.labelHalo },
-  ];
+  const textStyle = [styles.text, { color: palette.townLabel, textShadowColor: palette.labelHalo }];
 
   return (
     <View

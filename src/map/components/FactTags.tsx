@@ -2,13 +2,13 @@ import { View } from 'react-native';
 
 import { formatDepthRange } from '@/geo';
 import { formatList } from '@/i18n/format';
-import { FactTag } from '@/places/components/tags';
+import { FactTag, WarningCountTag } from '@/places/components/tags';
 import { type Fact, getFactIcon, getFactLabel } from '@/places/facts';
 import type { PlaceSummary } from '@/places/types';
 import { useDepthUnit } from '@/settings/store';
 import { createThemedStyles, Icon, radii, spacing, Tag } from '@/ui';
 
-export const TAG_GAP = 6;
+const TAG_GAP = 6;
 
 /** One facility is named. Several share one tag of icons, so that the card stays low. */
 function FacilitiesTag({ facilities }: { facilities: Fact[] }) {
@@ -23,14 +23,15 @@ function FacilitiesTag({ facilities }: { facilities: Fact[] }) {
   );
 }
 
-/** Depth, seabed and facilities. Renders nothing for a place that has none of them. */
+/** The warning count, depth, seabed and facilities. Renders nothing for a place that has none. */
 export function FactTags({ place }: { place: PlaceSummary }) {
   const styles = useStyles();
   const depthRange = formatDepthRange(place.depthMinM, place.depthMaxM, useDepthUnit());
   const facilities = [...place.services, ...place.amenities];
-  if (!depthRange && !place.seabed && facilities.length === 0) return null;
+  if (!depthRange && !place.seabed && facilities.length + place.warningCount === 0) return null;
   return (
     <View style={styles.tags}>
+      <WarningCountTag count={place.warningCount} />
       {depthRange && <Tag icon="arrow-expand-down" label={depthRange} />}
       {place.seabed && <FactTag fact={place.seabed} />}
       <FacilitiesTag facilities={facilities} />

@@ -5,9 +5,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ChartThumbnail } from '@/chart';
 import { FavouriteButton } from '@/favourites/components/FavouriteButton';
 import { CourseFromBoat } from '@/map/components/CourseFromBoat';
-import { FactTags, TAG_GAP } from '@/map/components/FactTags';
+import { FactTags } from '@/map/components/FactTags';
 import { PhotoThumbnail } from '@/media/components/PhotoThumbnail';
-import { PendingPlaceTag, WarningCountTag } from '@/places/components/tags';
+import { PendingPlaceTag } from '@/places/components/tags';
 import { getFactLabel } from '@/places/facts';
 import type { PlaceSummary } from '@/places/types';
 import { layoutStyles, radii, RatingSummary, sizes, spacing, Text, Touchable } from '@/ui';
@@ -65,10 +65,7 @@ export function PlacePreview({ place }: { place: PlaceSummary }) {
           </View>
         </View>
         <FactTags place={place} />
-        <View style={styles.tags}>
-          {place.isPending ? <PendingPlaceTag /> : <TonightTag place={place} variant="card" />}
-          <WarningCountTag count={place.warningCount} />
-        </View>
+        {place.isPending ? <PendingPlaceTag /> : <TonightTag place={place} variant="card" />}
       </Touchable>
       <View style={styles.favourite}>
         <FavouriteButton place={place} />
@@ -82,6 +79,5 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', gap: spacing.md, marginBottom: 2 },
   picture: { width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: radii.card },
   name: { marginRight: sizes.touchTarget - spacing.sm },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: TAG_GAP },
   favourite: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });

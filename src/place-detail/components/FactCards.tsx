@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { openAsMember } from '@/auth/guard';
 import { formatDepthRangeValue } from '@/geo';
 import { formatList } from '@/i18n/format';
 import { listMissingFacts } from '@/place-detail/missingFacts';
@@ -71,17 +72,19 @@ export function DescriptionCard({ description }: { description: string }) {
   );
 }
 
-export function MissingFactsBanner({ place, onEdit }: { place: PlaceDetail; onEdit: () => void }) {
+export function MissingFactsBanner({ place }: { place: PlaceDetail }) {
   const { t } = useTranslation('placeDetail');
-  const facts = listMissingFacts(place).map((fact) => t(`missing.facts.${fact}`));
+  const facts = listMissingFacts(place);
   if (facts.length === 0) return null;
+  const labels = facts.map((fact) => t(`missing.facts.${fact}`));
+  const step = facts.includes('depth') || facts.includes('seabed') ? 'details' : 'services';
   return (
     <Banner
       tone="accent"
       icon="pencil-plus-outline"
       title={t('missing.title')}
-      message={t('missing.message', { facts: formatList(facts) })}
-      onPress={onEdit}
+      message={t('missing.message', { facts: formatList(labels) })}
+      onPress={() => openAsMember(`/places/${place.id}/edit?step=${step}`)}
     />
   );
 }

@@ -37,7 +37,7 @@ export function PlaceSections({ view, photos, onRetry }: PlaceSectionsProps) {
       <StatusNotices view={view} onRetry={onRetry} />
       <UnsentPhotosCard entries={photos.unsentEntries} />
       <DepthAndSeabed place={place} />
-      {detail && <MissingFactsBanner place={detail} onEdit={openEditForm} />}
+      {detail && <MissingFactsBanner place={detail} />}
       <ContactCard phone={detail?.phone} vhfChannel={place.vhfChannel} />
       <ShelterCard place={place} onEditShelter={openEditForm} />
       <FacilitiesCard place={place} />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/api/connectivity';
+import { formatRelativeTime } from '@/i18n/dates';
 import type { LoadedPlaceView } from '@/place-detail/types';
 import { createPlaceWrite } from '@/places/writes';
 import { EntryStatus } from '@/sync/components/EntryStatus';
@@ -12,6 +13,7 @@ export function StatusNotices({ view, onRetry }: { view: LoadedPlaceView; onRetr
   const { t } = useTranslation(['placeDetail', 'common', 'moderation']);
   const isOnline = useIsOnline();
   const entry = useQueuedWrites(createPlaceWrite).find(({ id }) => id === view.place.id);
+  const retryAction = { label: t('common:actions.retry'), onPress: onRetry };
 
   if (entry) {
     return (
@@ -26,11 +28,7 @@ export function StatusNotices({ view, onRetry }: { view: LoadedPlaceView; onRetr
     return view.reason === 'offline' ? (
       <Banner icon="cloud-off-outline" message={t('partial.offline')} />
     ) : (
-      <Banner
-        tone="caution"
-        message={t('partial.error')}
-        action={{ label: t('common:actions.retry'), onPress: onRetry }}
-      />
+      <Banner tone="caution" message={t('partial.error')} action={retryAction} />
     );
   }
   return (
@@ -39,8 +37,15 @@ export function StatusNotices({ view, onRetry }: { view: LoadedPlaceView; onRetr
       {view.place.status === 'hidden' && (
         <Banner tone="caution" icon="eye-off-outline" message={t('moderation:hiddenPlace')} />
       )}
+      {isOnline && view.hasRefreshFailed && (
+        <Banner
+          tone="caution"
+          message={t('refreshFailed', { age: formatRelativeTime(view.fetchedAt) })}
+          action={retryAction}
+        />
+      )}
       {view.hasPendingEdit && <Tag tone="caution" icon="clock-outline" label={t('pendingEdit')} />}
-      {!view.place.isConfirmed && <Banner icon="help-circle-outline" message={t('unconfirmed')} />}
+      {!view.place.isConfirmed && <Tag icon="help-circle-outline" label={t('unconfirmed')} />}
     </>
   );
 }

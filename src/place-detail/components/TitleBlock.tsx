@@ -42,16 +42,21 @@ export function TitleBlock({ place }: { place: PlaceSummary }) {
             {`${getFactLabel(place.type)} · `}
           </Text>
           {place.countryName ? (
-            <Touchable
-              role="link"
-              hitSlop={spacing.md}
-              onPress={() => router.push(`/guides/${place.countryCode}`)}
-              style={styles.country}
-            >
-              <Text variant="label" color="accent">
-                {place.countryName}
+            <View style={styles.country}>
+              <Touchable
+                role="link"
+                hitSlop={spacing.md}
+                onPress={() => router.push(`/guides/${place.countryCode}`)}
+                style={styles.shrinkable}
+              >
+                <Text variant="label" color="accent">
+                  {place.countryName}
+                </Text>
+              </Touchable>
+              <Text variant="detail" color="textSecondary">
+                {' · '}
               </Text>
-            </Touchable>
+            </View>
           ) : null}
           <RatingSummary average={place.averageRating} reviewCount={place.reviewCount} isLong />
         </View>
@@ -60,7 +65,7 @@ export function TitleBlock({ place }: { place: PlaceSummary }) {
           onPress={() => void copyCoordinates(place)}
           style={styles.coordinates}
         >
-          <Text variant="detail" color="textSecondary" isTabular style={styles.coordinatesText}>
+          <Text variant="detail" color="textSecondary" isTabular style={styles.shrinkable}>
             {coordinates}
           </Text>
           <Icon name="content-copy" size={16} color="textSecondary" />
@@ -82,7 +87,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   surface: { paddingVertical: spacing.lg, backgroundColor: colors.surface },
   content: { gap: 2 },
   summary: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 2 },
-  country: { flexShrink: 1, marginRight: spacing.md },
+  country: { flexDirection: 'row', alignItems: 'flex-end', flexShrink: 1 },
   coordinates: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -92,5 +97,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: sizes.touchTarget,
     marginTop: -spacing.xs,
   },
-  coordinatesText: { flexShrink: 1 },
+  shrinkable: { flexShrink: 1 },
 }));

@@ -13,7 +13,13 @@ import { useResolvedId } from '@/sync/hooks/useQueue';
 type MissingReason = 'loading' | 'offline' | 'error';
 
 export type PlaceView = { refetch(): Promise<unknown> } & (
-  | { status: 'data'; place: PlaceDetail; fetchedAt: number; hasPendingEdit: boolean }
+  | {
+      status: 'data';
+      place: PlaceDetail;
+      fetchedAt: number;
+      hasRefreshFailed: boolean;
+      hasPendingEdit: boolean;
+    }
   /** Only the index row is at hand. */
   | { status: 'partial'; place: PlaceSummary; reason: MissingReason }
   | { status: MissingReason | 'notFound'; place?: undefined }
@@ -46,7 +52,14 @@ export function usePlace(placeId: string): PlaceView {
 
   if (place) {
     const fetchedAt = query.dataUpdatedAt || Date.parse(place.createdAt);
-    return { status: 'data', place, fetchedAt, hasPendingEdit: changes !== undefined, refetch };
+    return {
+      status: 'data',
+      place,
+      fetchedAt,
+      hasRefreshFailed: query.isRefetchError,
+      hasPendingEdit: changes !== undefined,
+      refetch,
+    };
   }
   if (isNotFound || !isServerId(id)) return { status: 'notFound', refetch };
   const reason = getQueryView(query).status as MissingReason;

@@ -18,7 +18,9 @@ export function ForecastLabels({ rows, fontScale }: ForecastLabelsProps) {
       {rows.map(({ key, heading, height }) => (
         <Fragment key={key}>
           {heading && (
-            <View style={[layoutStyles.row, styles.heading, { height: HEADING_HEIGHT * fontScale }]}>
+            <View
+              style={[layoutStyles.row, styles.heading, { height: HEADING_HEIGHT * fontScale }]}
+            >
               <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.title}>
                 <Text variant="caption" weight="semibold">
                   {t(`panel.groups.${heading}.title`)}

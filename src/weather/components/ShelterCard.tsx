@@ -6,10 +6,12 @@ import { Button, Card, layoutStyles, Separator, spacing, Text } from '@/ui';
 import { ShelterRose } from '@/weather/components/ShelterRose';
 import { TonightSummary } from '@/weather/components/TonightSummary';
 import { TonightTag } from '@/weather/components/TonightTag';
-import { formatCompassPoints } from '@/weather/format';
+import { formatCompassList, formatCompassPoints } from '@/weather/format';
 import { useOvernightShelter } from '@/weather/hooks/useOvernightShelter';
 import { getShelterDirections } from '@/weather/overnightShelter';
 import type { ShelterPlace } from '@/weather/types';
+
+const MAX_LISTED_OPEN_POINT_COUNT = 4;
 
 interface ShelterCardProps {
   place: ShelterPlace;
@@ -28,10 +30,10 @@ export function ShelterCard({ place, onEditShelter }: ShelterCardProps) {
   function describeDirections(): string {
     if (points.length === 0) return t('shelter.invitation');
     if (openPoints.length === 0) return t('shelter.allRound');
-    return t('shelter.directions', {
-      sheltered: formatCompassPoints(points),
-      open: formatCompassPoints(openPoints),
-    });
+    const sheltered = formatCompassPoints(points);
+    return openPoints.length > MAX_LISTED_OPEN_POINT_COUNT
+      ? t('shelter.mostlyOpen', { sheltered })
+      : t('shelter.directions', { sheltered, open: formatCompassList(openPoints) });
   }
 
   return (

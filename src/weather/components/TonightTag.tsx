@@ -23,16 +23,16 @@ export function TonightTag({ place, variant }: TonightTagProps) {
   const { shelter, isLoading } = useOvernightShelter(place);
   if (isLoading) return <Tag label={t('tonight.loading')} />;
 
-  const wind = shelter.result === 'unknown' ? null : shelter.wind;
-  const cardWind = variant === 'card' ? wind : null;
+  const cardWind = variant === 'card' ? shelter.wind : null;
+  // Under a heading, `TonightSummary` labels sample data.
+  const usesWind = cardWind !== null || (variant === 'row' && shelter.result !== 'unknown');
   const isSevere = shelter.result === 'gale' || shelter.result === 'strongWind';
   const label = joinDetails([
     formatVerdict(shelter, variant !== 'row'),
     // An open result names its own direction, which can differ from the strongest wind's.
     cardWind && shelter.result !== 'open' && (isSevere ? formatWindAndGusts : formatWind)(cardWind),
     cardWind && formatMissingVariables(cardWind),
-    // Under a heading, `TonightSummary` labels sample data.
-    variant !== 'heading' && wind?.isSample && t('tonight.sample'),
+    usesWind && shelter.wind?.isSample && t('tonight.sample'),
   ]);
   return <Tag label={label} {...VERDICT_STYLES[shelter.result]} />;
 }

@@ -7,7 +7,7 @@ import { radii, Text, toneColors, useTheme } from '@/ui';
 import { WindArrow } from '@/weather/components/WindArrow';
 import { formatDirection, formatValue, MISSING_VALUE } from '@/weather/format';
 import type { ForecastStep } from '@/weather/types';
-import { getWindTone } from '@/weather/windScale';
+import { getWindTone, isAtLeast, STRONG_WIND } from '@/weather/windScale';
 
 /** In points, before text scaling. */
 export const HEADING_HEIGHT = 28;
@@ -35,11 +35,18 @@ function WindSpeedCell({ windKn }: { windKn: number | null }) {
   );
 }
 
-const renderValue = (value: string) => (
-  <Text variant="detail" isTabular>
-    {value}
-  </Text>
-);
+function GustCell({ gustKn }: { gustKn: number | null }) {
+  const isStrong = isAtLeast(gustKn, STRONG_WIND.gustKn);
+  return (
+    <Text
+      variant={isStrong ? 'label' : 'detail'}
+      color={isStrong ? 'danger' : 'textPrimary'}
+      isTabular
+    >
+      {formatValue(gustKn)}
+    </Text>
+  );
+}
 
 const renderSecondaryValue = (value: string) => (
   <Text variant="caption" color="textSecondary" isTabular>
@@ -69,12 +76,16 @@ export const FORECAST_ROWS: ForecastRow[] = [
     ),
   },
   { key: 'windKn', height: 34, renderCell: ({ windKn }) => <WindSpeedCell windKn={windKn} /> },
-  { key: 'gustKn', height: 26, renderCell: ({ gustKn }) => renderValue(formatValue(gustKn)) },
+  { key: 'gustKn', height: 26, renderCell: ({ gustKn }) => <GustCell gustKn={gustKn} /> },
   {
     key: 'waveM',
     heading: 'waves',
     height: 26,
-    renderCell: ({ waveM }) => renderValue(formatValue(waveM, 1)),
+    renderCell: ({ waveM }) => (
+      <Text variant="detail" isTabular>
+        {formatValue(waveM, 1)}
+      </Text>
+    ),
   },
   {
     key: 'waveDeg',
