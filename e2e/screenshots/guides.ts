@@ -6,9 +6,9 @@ test('list', async ({ app, page, capture }) => {
   await expect(page.getByText('Albania')).toBeVisible();
   await capture('list');
   await app.goOffline();
-  await page.getByPlaceholder('Search countries and islands').fill('saint');
+  await page.getByPlaceholder('Search countries').fill('saint');
   await capture('search-offline');
-  await page.getByPlaceholder('Search countries and islands').fill('Norway');
+  await page.getByPlaceholder('Search countries').fill('Norway');
   await capture('search-empty');
 });
 

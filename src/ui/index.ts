@@ -19,10 +19,11 @@ export { Touchable } from '@/ui/controls/Touchable';
 export { Avatar } from '@/ui/display/Avatar';
 export { Banner } from '@/ui/display/Banner';
 export { Icon, IconDisc, type IconName } from '@/ui/display/Icon';
+export { LiveTag } from '@/ui/display/LiveTag';
 export { Logo } from '@/ui/display/Logo';
 export { ProgressBar } from '@/ui/display/ProgressBar';
 export { RatingSummary, Stars } from '@/ui/display/Rating';
-export { Stat } from '@/ui/display/Stat';
+export { Stat, StatRow } from '@/ui/display/Stat';
 export { Tag } from '@/ui/display/Tag';
 export { Text } from '@/ui/display/Text';
 export { countCharacters } from '@/ui/form/CharacterCounter';
@@ -55,6 +56,7 @@ export {
   SkeletonRows,
   SkeletonText,
 } from '@/ui/states/Skeleton';
+export { useIsCompactHeight, useIsCompactWidth } from '@/ui/theme/compactLayout';
 export { layoutStyles } from '@/ui/theme/layoutStyles';
 export { createThemedStyles, ThemeProvider, useTheme } from '@/ui/theme/ThemeProvider';
 export { type ColorName, type ColorScheme, radii, sizes, spacing } from '@/ui/theme/tokens';

@@ -45,18 +45,17 @@ export function CursorList<Item extends { id: string }>({
     : [...itemRows, ...pendingRows];
 
   const status = getContentStatus(query, rows.length === 0);
-  if (status !== 'content') {
-    const element = (
-      <ContentState
-        status={status}
-        skeleton={<SkeletonCards />}
-        empty={empty}
-        offlineMessage={offlineMessage}
-        onRetry={onRefresh}
-      />
-    );
-    rows.push({ key: 'status', element });
-  }
+  const stateElement = (
+    <ContentState
+      status={status}
+      skeleton={<SkeletonCards />}
+      empty={empty}
+      offlineMessage={offlineMessage}
+      onRetry={onRefresh}
+    />
+  );
+  // Unsent rows show even when the pages could not be loaded, with the reason below them.
+  if (status !== 'content' && rows.length > 0) rows.push({ key: 'status', element: stateElement });
   const isStoredData = !isOnline && query.data !== undefined;
 
   return (
@@ -74,6 +73,7 @@ export function CursorList<Item extends { id: string }>({
           </View>
         ) : null
       }
+      ListEmptyComponent={stateElement}
       hasNextPage={query.hasNextPage}
       isFetchingNextPage={query.isFetchingNextPage}
       isFetchNextPageError={query.isFetchNextPageError}

@@ -57,11 +57,7 @@ export function GroupDirectory({ query }: { query: UseQueryResult<Group[]> }) {
               {groups
                 .filter((group) => group.region === region)
                 .map((group) => (
-                  <GroupRow
-                    key={group.id}
-                    group={group}
-                    onPress={() => router.push(`/groups/${group.id}`)}
-                  />
+                  <GroupRow key={group.id} group={group} />
                 ))}
             </ListGroup>
           </Section>

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useMembership } from '@/community/hooks/useMembership';
@@ -10,17 +11,30 @@ const LANDSCAPE_ICONS: Record<Group['landscape'], IconName> = {
   tropics: 'palm-tree',
 };
 
-export function GroupRow({ group, onPress }: { group: Group; onPress?: () => void }) {
+interface GroupRowProps {
+  group: Group;
+  /** `summary` omits the name and the link, for the group's own screen. */
+  variant?: 'link' | 'summary';
+}
+
+export function GroupRow({ group, variant = 'link' }: GroupRowProps) {
   const { t } = useTranslation('community', { keyPrefix: 'groups' });
   const { isMember, memberCount, joinGroup, leaveGroup } = useMembership(group);
-  const { name } = group;
+  const { id, name, description } = group;
+  const members = t('memberCount', { count: memberCount });
+  const rowProps =
+    variant === 'link'
+      ? {
+          icon: LANDSCAPE_ICONS[group.landscape],
+          title: name,
+          subtitle: members,
+          onPress: () => router.push(`/groups/${id}`),
+        }
+      : { title: members, subtitle: description };
   return (
     <ListRow
-      icon={LANDSCAPE_ICONS[group.landscape]}
-      title={name}
-      subtitle={t('memberCount', { count: memberCount })}
-      onPress={onPress}
-      trailing={
+      {...rowProps}
+      action={
         <Button
           size="small"
           variant={isMember ? 'neutral' : 'tint'}

@@ -7,7 +7,7 @@ import { formatRelativeTime } from '@/i18n/dates';
 import { joinDetails } from '@/i18n/format';
 import { EntryStatus } from '@/sync/components/EntryStatus';
 import type { QueueEntry } from '@/sync/entries';
-import { Card, Icon, layoutStyles, spacing, Text, Touchable } from '@/ui';
+import { Card, Icon, spacing, Text, Touchable } from '@/ui';
 
 function ThreadPreview({ title, text }: { title: string; text: string }) {
   return (
@@ -26,15 +26,15 @@ export function ThreadCard({ thread }: { thread: Thread }) {
   return (
     <Card onPress={() => router.push(`/threads/${thread.id}`)}>
       <ThreadPreview title={thread.title} text={thread.text} />
-      <View style={layoutStyles.row}>
-        <Text variant="caption" color="textSecondary" style={layoutStyles.fill}>
+      <View style={styles.footer}>
+        <Text variant="caption" color="textSecondary" style={styles.activity}>
           {joinDetails([
             thread.author.displayName,
             t('forum.lastActivity', { age: formatRelativeTime(thread.lastActivityAt) }),
           ])}
         </Text>
         <View style={styles.replies}>
-          <Icon name="message-outline" size={15} color={color} />
+          <Icon isInline name="message-outline" size={15} color={color} />
           <Text variant="caption" weight="semibold" color={color} isTabular>
             {t('thread.replyCount', { count: thread.replyCount })}
           </Text>
@@ -61,5 +61,12 @@ export function PendingThreadCard({
 
 const styles = StyleSheet.create({
   preview: { gap: spacing.xs },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  activity: { flexShrink: 1 },
   replies: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -45,11 +45,7 @@ export function CommunityScreen() {
             value={segment}
             onChange={setSegment}
           />
-          {isForum && (
-            <View style={styles.search}>
-              <ThreadSearchField value={searchText} onChangeText={setSearchText} />
-            </View>
-          )}
+          {isForum && <ThreadSearchField value={searchText} onChangeText={setSearchText} />}
         </>
       }
     >
@@ -76,7 +72,6 @@ export function CommunityScreen() {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingBottom: spacing.xs },
   // SectionHeader and the list header each add a bottom margin.
   latestHeader: { marginBottom: -spacing.sm },
 });

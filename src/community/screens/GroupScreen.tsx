@@ -3,7 +3,6 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useSessionUser } from '@/api/session';
 import { useEventStream } from '@/api/useEventStream';
@@ -18,7 +17,7 @@ import { useMembership } from '@/community/hooks/useMembership';
 import { usePendingPostRows } from '@/community/hooks/usePendingPostRows';
 import { createPostsQuery, groupsQuery } from '@/community/queries';
 import type { Group, PostParent } from '@/community/types';
-import { BottomBar, Button, EmptyState, ListGroup, spacing, StackScreen, Tag, Text } from '@/ui';
+import { BottomBar, Button, EmptyState, ListGroup, LiveTag, StackScreen } from '@/ui';
 
 function GroupFeed({ group }: { group: Group }) {
   const { t } = useTranslation('community', { keyPrefix: 'feed' });
@@ -36,7 +35,7 @@ function GroupFeed({ group }: { group: Group }) {
       subtitle={group.region}
       fallbackHref="/community"
       isScrollable={false}
-      trailing={isLive && <Tag label={t('live')} tone="success" icon="circle-medium" />}
+      trailing={isLive && <LiveTag />}
       footer={
         user && !membership.isMember ? (
           <BottomBar>
@@ -59,10 +58,7 @@ function GroupFeed({ group }: { group: Group }) {
         pendingRows={pendingRows}
         header={
           <ListGroup>
-            <GroupRow group={group} />
-            <Text variant="detail" color="textSecondary" style={styles.description}>
-              {group.description}
-            </Text>
+            <GroupRow group={group} variant="summary" />
           </ListGroup>
         }
         empty={
@@ -90,7 +86,3 @@ export function GroupScreen() {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  description: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-});

@@ -19,7 +19,7 @@ export function CreditsScreen() {
   const { t } = useTranslation('credits');
 
   return (
-    <StackScreen title={t('title')} fallbackHref="/settings">
+    <StackScreen title={t('title')} fallbackHref="/profile">
       <Text color="textSecondary">{t('introduction')}</Text>
       {CREDIT_SECTIONS.map((section) => (
         <Section key={section.key} title={t(`sections.${section.key}`)}>

@@ -34,7 +34,8 @@ export function FavouritesScreen() {
       trailing={
         favourites.length > 0 && (
           <Button
-            label={t('export.all')}
+            label={t('export.short')}
+            aria-label={t('export.all')}
             icon="export-variant"
             variant="tint"
             size="small"

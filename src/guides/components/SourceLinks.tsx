@@ -13,7 +13,12 @@ export function SourceLinks({ sources }: { sources: GuideSource[] }) {
     <View>
       {sources.map(({ title, url, year, isOfficial }, index) => (
         <Touchable key={index} role="link" onPress={() => openLink(url)} style={styles.link}>
-          <Icon name={isOfficial ? 'check-decagram' : 'open-in-new'} size={16} color="accent" />
+          <Icon
+            isInline
+            name={isOfficial ? 'check-decagram' : 'open-in-new'}
+            size={16}
+            color="accent"
+          />
           <Text variant="caption" color="textSecondary" style={layoutStyles.fill}>
             <Text variant="caption" weight="medium" color="accent">
               {title}
@@ -33,5 +38,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
   },
 });

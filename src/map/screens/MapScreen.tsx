@@ -100,7 +100,7 @@ export function MapScreen() {
           onLongPress={openAddPlace}
         />
         <View style={[layoutStyles.readableWidth, styles.notices, { top: searchBarBottom }]}>
-          <SyncIndicator />
+          <SyncIndicator isFloating />
           {!hasCard && !isNearbyExpanded && (
             <>
               <LocationNotice

@@ -49,7 +49,7 @@ function SuspensionRow({ member }: { member: Schemas['Author'] }) {
       title={name}
       subtitle={boatName}
       leading={<MemberAvatar member={member} />}
-      trailing={
+      action={
         id && (
           <ActionButton
             variant="tint"

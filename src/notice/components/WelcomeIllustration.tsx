@@ -54,7 +54,7 @@ export function WelcomeIllustration() {
       width="100%"
       height="100%"
       viewBox="0 0 390 340"
-      preserveAspectRatio="xMidYMid slice"
+      preserveAspectRatio="xMaxYMid slice"
       style={StyleSheet.absoluteFill}
     >
       <Path d="M0 0H390V340H0Z" fill={colors.chartWater} />

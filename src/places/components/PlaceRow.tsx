@@ -17,7 +17,15 @@ import { TypeBadge } from '@/places/components/TypeBadge';
 import { getFactLabel } from '@/places/facts';
 import type { PlaceSummary } from '@/places/types';
 import { useDepthUnit } from '@/settings/store';
-import { createThemedStyles, layoutStyles, RatingSummary, spacing, Text, Touchable } from '@/ui';
+import {
+  createThemedStyles,
+  layoutStyles,
+  RatingSummary,
+  spacing,
+  Text,
+  Touchable,
+  useIsCompactWidth,
+} from '@/ui';
 
 interface PlaceRowProps {
   place: PlaceSummary;
@@ -55,11 +63,13 @@ export function PlaceRow({
 }: PlaceRowProps) {
   const styles = useStyles();
   const depthUnit = useDepthUnit();
+  const isCompactWidth = useIsCompactWidth();
+  const hasDistanceColumn = !isCompactWidth && !trailing;
   const facts = details === 'facts' ? describeFacts(place, depthUnit) : '';
   return (
     <View style={styles.row}>
       <Touchable onPress={() => onPress()} style={styles.main} pressedStyle={styles.pressed}>
-        <TypeBadge type={place.type} />
+        {!isCompactWidth && <TypeBadge type={place.type} />}
         <View style={styles.body}>
           <View style={styles.summary}>
             <View style={layoutStyles.fill}>
@@ -75,8 +85,13 @@ export function PlaceRow({
                   </>
                 )}
               </Text>
+              {origin && !hasDistanceColumn && (
+                <DistanceAndBearing origin={origin} destination={place} isInline />
+              )}
             </View>
-            {origin && <DistanceAndBearing origin={origin} destination={place} />}
+            {origin && hasDistanceColumn && (
+              <DistanceAndBearing origin={origin} destination={place} />
+            )}
           </View>
           {(tags || place.warningCount > 0 || place.isPending) && (
             <View style={styles.tags}>
@@ -92,10 +107,16 @@ export function PlaceRow({
   );
 }
 
-function DistanceAndBearing({ origin, destination }: { origin: Position; destination: Position }) {
+interface DistanceAndBearingProps {
+  origin: Position;
+  destination: Position;
+  isInline?: boolean;
+}
+
+function DistanceAndBearing({ origin, destination, isInline }: DistanceAndBearingProps) {
   return (
-    <View style={distanceStyles.column}>
-      <Text variant="rowTitle" isTabular>
+    <View style={isInline ? distanceStyles.line : distanceStyles.column}>
+      <Text variant={isInline ? 'label' : 'rowTitle'} isTabular>
         {formatDistance(getDistanceMeters(origin, destination))}
       </Text>
       <Text variant="detail" color="textSecondary" isTabular>
@@ -105,7 +126,10 @@ function DistanceAndBearing({ origin, destination }: { origin: Position; destina
   );
 }
 
-const distanceStyles = StyleSheet.create({ column: { alignItems: 'flex-end' } });
+const distanceStyles = StyleSheet.create({
+  column: { alignItems: 'flex-end' },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: 2 },
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },

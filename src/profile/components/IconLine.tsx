@@ -12,7 +12,7 @@ interface IconLineProps {
 export function IconLine({ icon, text, iconColor = 'accent', textColor }: IconLineProps) {
   return (
     <View style={styles.line}>
-      <Icon name={icon} color={iconColor} />
+      <Icon isInline name={icon} color={iconColor} />
       <Text variant="detail" color={textColor} style={layoutStyles.fill}>
         {text}
       </Text>

@@ -9,19 +9,29 @@ import { IconLine } from '@/profile/components/IconLine';
 import { MemberAvatar } from '@/auth/components/MemberAvatar';
 import { useContributionsRefresh } from '@/profile/hooks/useContributionsRefresh';
 import { contributionCountsQueryOptions } from '@/profile/queries';
-import { Card, layoutStyles, Separator, spacing, Stat, Tag, Text } from '@/ui';
+import {
+  Card,
+  layoutStyles,
+  Separator,
+  spacing,
+  StatRow,
+  Tag,
+  Text,
+  useIsCompactWidth,
+} from '@/ui';
 
 const COUNTED_KINDS = ['place', 'review', 'photo', 'warning'] as const;
 
 export function MemberCard({ user }: { user: SessionUser }) {
   const { t } = useTranslation('profile');
   const { data: counts } = useQuery(contributionCountsQueryOptions);
+  const isCompactWidth = useIsCompactWidth();
   useContributionsRefresh();
   return (
     <Card>
-      <View style={styles.identity}>
+      <View style={isCompactWidth ? styles.stackedIdentity : styles.identity}>
         <MemberAvatar member={user} size={72} />
-        <View style={[layoutStyles.fill, styles.details]}>
+        <View style={styles.details}>
           <Text role="heading" variant="heading">
             {user.displayName}
           </Text>
@@ -38,28 +48,18 @@ export function MemberCard({ user }: { user: SessionUser }) {
         </View>
       </View>
       <Separator />
-      <View style={styles.counts}>
-        {COUNTED_KINDS.map((kind) => (
-          <Stat
-            key={kind}
-            labelPosition="below"
-            label={t(`member.counts.${kind}`, { count: counts?.[kind] ?? 0 })}
-            value={counts ? formatCount(counts[kind]) : '–'}
-          />
-        ))}
-      </View>
+      <StatRow
+        stats={COUNTED_KINDS.map((kind) => ({
+          label: t(`member.counts.${kind}`, { count: counts?.[kind] ?? 0 }),
+          value: counts ? formatCount(counts[kind]) : '–',
+        }))}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  details: { gap: spacing.xs },
-  counts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.xs,
-  },
+  stackedIdentity: { gap: spacing.md },
+  details: { flexShrink: 1, gap: spacing.xs },
 });

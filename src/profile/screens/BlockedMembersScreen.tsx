@@ -76,7 +76,7 @@ function BlockRow({ userId, member }: { userId: string; member: Schemas['Author'
       title={name}
       subtitle={member.boatName}
       leading={<MemberAvatar member={member} />}
-      trailing={
+      action={
         <Button
           variant="tint"
           size="small"

@@ -5,7 +5,7 @@ import { ChartThumbnail } from '@/chart';
 import { type Bounds, getBoundsCenter } from '@/geo';
 import { formatByteSize, joinDetails } from '@/i18n/format';
 import type { SavedArea } from '@/saved-areas/store';
-import { layoutStyles, radii, spacing, Text } from '@/ui';
+import { layoutStyles, radii, spacing, Text, useIsCompactWidth } from '@/ui';
 
 const THUMBNAIL_SIZE = 72;
 const TILE_SIZE = 256;
@@ -19,15 +19,18 @@ function getThumbnailZoom({ west, east }: Bounds): number {
 
 export function AreaSummary({ area }: { area: SavedArea }) {
   const { t } = useTranslation('savedAreas');
+  const isCompactWidth = useIsCompactWidth();
   return (
     <View style={styles.row}>
-      <ChartThumbnail
-        position={getBoundsCenter(area.bounds)}
-        zoom={getThumbnailZoom(area.bounds)}
-        width={THUMBNAIL_SIZE}
-        height={THUMBNAIL_SIZE}
-        style={styles.thumbnail}
-      />
+      {!isCompactWidth && (
+        <ChartThumbnail
+          position={getBoundsCenter(area.bounds)}
+          zoom={getThumbnailZoom(area.bounds)}
+          width={THUMBNAIL_SIZE}
+          height={THUMBNAIL_SIZE}
+          style={styles.thumbnail}
+        />
+      )}
       <View style={layoutStyles.fill}>
         <Text variant="rowTitle">{area.name}</Text>
         <Text variant="detail" color="textSecondary" isTabular>

@@ -20,6 +20,7 @@ import {
   layoutStyles,
   spacing,
   Text,
+  useIsCompactWidth,
 } from '@/ui';
 
 const MAX_NAME_LENGTH = 100;
@@ -131,9 +132,10 @@ interface AreaPartProps {
 }
 
 function AreaPart({ icon, title, detail, byteCount }: AreaPartProps) {
+  const isCompactWidth = useIsCompactWidth();
   return (
     <View accessible style={styles.part}>
-      <IconDisc icon={icon} />
+      {!isCompactWidth && <IconDisc icon={icon} />}
       <View style={layoutStyles.fill}>
         <Text variant="rowTitle">{title}</Text>
         <Text variant="caption" color="textSecondary">

@@ -1,22 +1,11 @@
 import Constants from 'expo-constants';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DEPTH_UNITS } from '@/geo';
 import { NavigationNotice } from '@/notice/components/NavigationNotice';
 import { setDepthUnit, setThemePreference, THEME_PREFERENCES, useSettings } from '@/settings/store';
-import {
-  Card,
-  ListGroup,
-  ListRow,
-  Logo,
-  Section,
-  SegmentedControl,
-  spacing,
-  StackScreen,
-  Text,
-} from '@/ui';
+import { Card, Logo, Section, SegmentedControl, spacing, StackScreen, Text } from '@/ui';
 
 export function SettingsScreen() {
   const { t } = useTranslation('settings');
@@ -49,30 +38,11 @@ export function SettingsScreen() {
           </Text>
         </Card>
       </Section>
-      <Section title={t('about.title')}>
-        <ListGroup>
-          <ListRow
-            icon="map-legend"
-            title={t('about.credits')}
-            onPress={() => router.push('/credits')}
-          />
-          <ListRow
-            icon="file-document-outline"
-            title={t('about.terms')}
-            onPress={() => router.push('/terms')}
-          />
-          <ListRow
-            icon="shield-lock-outline"
-            title={t('about.privacy')}
-            onPress={() => router.push('/privacy')}
-          />
-        </ListGroup>
-      </Section>
       <NavigationNotice />
       <View style={styles.version}>
         <Logo size={40} />
         <Text variant="caption" color="textSecondary">
-          {t('about.version', { version: Constants.expoConfig?.version })}
+          {t('version', { version: Constants.expoConfig?.version })}
         </Text>
       </View>
     </StackScreen>

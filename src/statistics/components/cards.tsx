@@ -11,7 +11,17 @@ import { ViewChart } from '@/statistics/components/ViewChart';
 import type { PlaceStatistics } from '@/statistics/hooks/usePlaceStatistics';
 import { EntryStatus } from '@/sync/components/EntryStatus';
 import type { QueueEntry } from '@/sync/entries';
-import { Card, Icon, layoutStyles, RatingSummary, spacing, Stat, Text, Touchable } from '@/ui';
+import {
+  Card,
+  Icon,
+  layoutStyles,
+  RatingSummary,
+  sizes,
+  spacing,
+  StatRow,
+  Text,
+  Touchable,
+} from '@/ui';
 
 /** The window width, at the default text size, from which the four counts fit on one row. */
 const MIN_SINGLE_ROW_WIDTH = 350;
@@ -55,13 +65,7 @@ export function StatisticsCard({ statistics }: { statistics: PlaceStatistics }) 
         {countryName} · <RatingSummary average={averageRating} reviewCount={reviewCount} />
       </PlaceLink>
       <ViewChart dailyViews={statistics.dailyViews} />
-      <View style={styles.counts}>
-        {counts.map(({ label, count }) => (
-          <View key={label} style={hasTwoRows && styles.halfWidth}>
-            <Stat label={label} value={formatCount(count)} labelPosition="below" />
-          </View>
-        ))}
-      </View>
+      <StatRow stats={counts.map(({ label, count }) => ({ label, value: formatCount(count) }))} />
     </Card>
   );
 }
@@ -80,12 +84,11 @@ export function UnsentPlaceCard({ entry }: { entry: QueueEntry<{ fields: PlaceFi
 }
 
 const styles = StyleSheet.create({
-  link: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 44 },
-  counts: {
+  link: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    rowGap: spacing.sm,
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
   },
   halfWidth: { width: '50%' },
 });

@@ -12,12 +12,12 @@ import { useQueuedWrites } from '@/sync/hooks/useQueue';
 import {
   ContentState,
   EmptyState,
+  LiveTag,
   PagedList,
   SkeletonCards,
   spacing,
   StackScreen,
   StoredDataNotice,
-  Tag,
   Text,
 } from '@/ui';
 
@@ -43,7 +43,7 @@ function MyPlaces() {
       title={t('title')}
       fallbackHref="/profile"
       isScrollable={false}
-      trailing={isLive && hasItems && <Tag icon="circle-medium" tone="success" label={t('live')} />}
+      trailing={isLive && hasItems && <LiveTag />}
     >
       <PagedList
         data={items}

@@ -9,7 +9,11 @@ import { useOwnEntries } from '@/sync/hooks/useQueue';
 import { createThemedStyles, Icon, radii, sizes, spacing, Text, Touchable } from '@/ui';
 
 /** Shows the offline state and the unsent changes. Renders nothing when there is neither. */
-export function SyncIndicator(): ReactElement | null {
+export function SyncIndicator({
+  isFloating = false,
+}: {
+  isFloating?: boolean;
+}): ReactElement | null {
   const { t } = useTranslation('sync');
   const styles = useStyles();
   const isOnline = useIsOnline();
@@ -27,7 +31,7 @@ export function SyncIndicator(): ReactElement | null {
 
   return (
     <Touchable aria-label={label} onPress={() => router.push('/pending')} style={styles.target}>
-      <View style={styles.pill}>
+      <View style={[styles.pill, isFloating && styles.floating]}>
         {failedCount > 0 ? (
           <Icon name="alert-circle-outline" size={16} color="danger" />
         ) : (
@@ -56,7 +60,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     paddingVertical: spacing.sm,
     borderRadius: radii.round,
     backgroundColor: colors.surface,
-    boxShadow: shadows.floating,
   },
+  floating: { boxShadow: shadows.floating },
   label: { flexShrink: 1 },
 }));

@@ -26,7 +26,7 @@ export function PendingScreen(): ReactElement {
   const { t } = useTranslation('sync');
   const entries = useOwnEntries();
   return (
-    <StackScreen title={t('title')} isScrollable={false}>
+    <StackScreen title={t('title')} fallbackHref="/profile" isScrollable={false}>
       <PagedList
         data={entries}
         keyExtractor={(entry) => entry.id}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Touchable } from '@/ui/controls/Touchable';
 import { Icon, IconDisc, type IconName } from '@/ui/display/Icon';
 import { Text } from '@/ui/display/Text';
+import { useIsCompactWidth } from '@/ui/theme/compactLayout';
 import { createThemedStyles } from '@/ui/theme/ThemeProvider';
 import { spacing } from '@/ui/theme/tokens';
 import { toneColors } from '@/ui/theme/tones';
@@ -12,14 +13,17 @@ interface ListRowProps {
   title: string;
   /** A string, or text elements such as RatingSummary. */
   subtitle?: ReactNode;
+  /** Omitted at a compact width, where the text needs the space. */
   icon?: IconName;
   /** Replaces `icon`, for example with an Avatar. */
   leading?: ReactNode;
   value?: string;
   /** Drawn outside the pressable area, so it can be a control of its own. */
   trailing?: ReactNode;
+  /** A labelled button, drawn like `trailing` but below the text at a compact width. */
+  action?: ReactNode;
   onPress?: () => void;
-  /** Defaults to true for a row that has `onPress`, no `trailing` and is not destructive. */
+  /** Defaults to true for a row that has `onPress`, no `trailing` or `action`, and is not destructive. */
   hasChevron?: boolean;
   isDestructive?: boolean;
   role?: 'button' | 'link' | 'radio';
@@ -36,18 +40,22 @@ export function ListRow({
   leading,
   value,
   trailing,
+  action,
   onPress,
   isDestructive = false,
-  hasChevron = Boolean(onPress) && !trailing && !isDestructive,
+  hasChevron = Boolean(onPress) && !trailing && !action && !isDestructive,
   children,
   ...accessibilityProps
 }: ListRowProps) {
   const styles = useStyles();
+  const isCompactWidth = useIsCompactWidth();
+  const isStacked = isCompactWidth && Boolean(action);
+  const control = action ?? trailing;
   const iconColors = toneColors[isDestructive ? 'danger' : 'accent'];
   const content = (
     <>
       {leading ??
-        (icon && (
+        (icon && !isCompactWidth && (
           <IconDisc
             icon={icon}
             size={36}
@@ -78,7 +86,7 @@ export function ListRow({
   );
 
   return (
-    <View style={styles.row}>
+    <View style={!isStacked && styles.row}>
       {onPress ? (
         <Touchable
           {...accessibilityProps}
@@ -91,7 +99,9 @@ export function ListRow({
       ) : (
         <View style={styles.main}>{content}</View>
       )}
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {control ? (
+        <View style={isStacked ? styles.stackedAction : styles.trailing}>{control}</View>
+      ) : null}
     </View>
   );
 }
@@ -99,7 +109,8 @@ export function ListRow({
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   main: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -111,5 +122,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   body: { flex: 1, gap: 1 },
   value: { maxWidth: '40%' },
   chevron: { marginHorizontal: -spacing.xs },
-  trailing: { maxWidth: '50%', marginLeft: -spacing.sm, paddingRight: spacing.md },
+  trailing: { flexShrink: 0, maxWidth: '50%', marginLeft: -spacing.sm, paddingRight: spacing.md },
+  stackedAction: {
+    alignItems: 'flex-start',
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
 }));

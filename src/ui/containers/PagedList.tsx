@@ -113,6 +113,7 @@ export function PagedList<Item>({
       {...listProps}
       contentContainerStyle={StyleSheet.flatten([
         { paddingHorizontal, paddingTop: spacing.lg, paddingBottom },
+        !listProps.data?.length && styles.empty,
         contentContainerStyle,
       ])}
     />
@@ -120,5 +121,7 @@ export function PagedList<Item>({
 }
 
 const styles = StyleSheet.create({
+  // An EmptyState then centres itself, as it does in ScrollContent.
+  empty: { flexGrow: 1 },
   footer: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.lg },
 });

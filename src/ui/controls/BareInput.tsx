@@ -1,8 +1,9 @@
-import type { Ref } from 'react';
+import { type Ref, useContext } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
+import { MaxFontScaleContext } from '@/ui/display/Text';
 import { createThemedStyles, useTheme } from '@/ui/theme/ThemeProvider';
-import { fontFamilies, MAX_FONT_SCALE, textVariants } from '@/ui/theme/typography';
+import { fontFamilies, textVariants } from '@/ui/theme/typography';
 
 export interface BareInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -12,12 +13,13 @@ export interface BareInputProps extends TextInputProps {
 export function BareInput({ style, ...inputProps }: BareInputProps) {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <TextInput
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
       keyboardAppearance={scheme}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       {...inputProps}
       style={[styles.input, style]}
     />

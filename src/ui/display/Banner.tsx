@@ -65,7 +65,7 @@ export function Banner({
   ];
   const content = (
     <>
-      <Icon name={icon ?? defaultIcons[tone]} color={foreground} />
+      <Icon isInline name={icon ?? defaultIcons[tone]} color={foreground} />
       <View style={styles.body}>
         {title ? (
           <Text variant="label" color={foreground}>

@@ -1,7 +1,9 @@
 // The package index would bundle the font of every icon set.
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { useContext } from 'react';
 import { type StyleProp, type TextStyle, View } from 'react-native';
 
+import { MaxFontScaleContext } from '@/ui/display/Text';
 import { useTheme } from '@/ui/theme/ThemeProvider';
 import type { ColorName } from '@/ui/theme/tokens';
 
@@ -11,18 +13,29 @@ interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;
+  /** Follows the system text size, to stay aligned with the first line of adjacent text. */
+  isInline?: boolean;
   style?: StyleProp<TextStyle>;
 }
 
 /** Decorative: the surrounding control or text carries the accessible name. */
-export function Icon({ name, size = 20, color = 'textPrimary', style }: IconProps) {
+export function Icon({
+  name,
+  size = 20,
+  color = 'textPrimary',
+  isInline = false,
+  style,
+}: IconProps) {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <MaterialCommunityIcons
       aria-hidden
       name={name}
       size={size}
       color={colors[color]}
+      allowFontScaling={isInline}
+      maxFontSizeMultiplier={maxFontScale}
       style={style}
     />
   );

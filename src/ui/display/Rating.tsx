@@ -35,7 +35,7 @@ export function RatingSummary({ average, reviewCount, isLong }: RatingSummaryPro
         {'★\u00A0'}
       </Text>
       <Text variant="label">{averageText}</Text>
-      {` (${isLong ? t('rating.reviewCount', { count: reviewCount }) : formatCount(reviewCount)})`}
+      {`\u00A0(${isLong ? t('rating.reviewCount', { count: reviewCount }) : formatCount(reviewCount)})`}
     </Text>
   );
 }

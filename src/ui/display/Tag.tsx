@@ -18,7 +18,7 @@ export function Tag({ label, tone = 'neutral', icon }: TagProps) {
   return (
     <View style={styles.container}>
       <View style={[styles.tag, { backgroundColor: colors[background] }]}>
-        {icon && <Icon name={icon} size={15} color={foreground} />}
+        {icon && <Icon isInline name={icon} size={15} color={foreground} />}
         <Text variant="caption" weight="semibold" color={foreground} style={styles.label}>
           {label}
         </Text>

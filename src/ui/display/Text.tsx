@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useTheme } from '@/ui/theme/ThemeProvider';
@@ -6,9 +7,13 @@ import {
   fontFamilies,
   type FontWeight,
   MAX_FONT_SCALE,
+  MAX_HEADER_FONT_SCALE,
   type TextVariant,
   textVariants,
 } from '@/ui/theme/typography';
+
+/** Upper bound on the system font scale for the text below the provider. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -29,9 +34,10 @@ export function Text({
   ...textProps
 }: TextProps) {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={variant === 'title' ? MAX_HEADER_FONT_SCALE : maxFontScale}
       {...textProps}
       style={[
         textVariants[variant],

@@ -1,10 +1,11 @@
 import { type FieldValues, useController } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Checkbox } from '@/ui/controls/Checkbox';
 import { ChipGroup, ChoiceChips } from '@/ui/controls/ChipGroup';
 import { StarInput } from '@/ui/controls/StarInput';
 import { type BoundFieldProps, Field, FieldMessage } from '@/ui/form/Field';
+import { spacing } from '@/ui/theme/tokens';
 import type { Option } from '@/ui/types';
 
 interface OptionsFieldProps<Values extends FieldValues, Output> extends BoundFieldProps<
@@ -77,9 +78,11 @@ export function CheckboxField<Values extends FieldValues, Output>({
 }: BoundFieldProps<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
   return (
-    <View>
+    <View style={styles.checkbox}>
       <Checkbox label={label} isChecked={Boolean(field.value)} onChange={field.onChange} />
       <FieldMessage hint={hint} error={fieldState.error?.message} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({ checkbox: { gap: spacing.sm } });

@@ -30,7 +30,7 @@ export function FieldMessage({ hint, error }: FieldMessageProps) {
   if (error) {
     return (
       <View role="alert" style={styles.error}>
-        <Icon name="alert-circle" size={16} color="danger" style={styles.errorIcon} />
+        <Icon isInline name="alert-circle" size={16} color="danger" style={styles.errorIcon} />
         <Text variant="caption" weight="medium" color="danger" style={layoutStyles.fill}>
           {error}
         </Text>

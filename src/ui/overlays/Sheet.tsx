@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ActionSheet, { type ActionSheetRef, ScrollView } from 'react-native-actions-sheet';
 
-import { Text } from '@/ui/display/Text';
+import { MaxFontScaleContext, Text } from '@/ui/display/Text';
 import { layoutStyles } from '@/ui/theme/layoutStyles';
 import { createThemedStyles, useTheme } from '@/ui/theme/ThemeProvider';
 import { radii, sizes, spacing } from '@/ui/theme/tokens';
+import { MAX_FONT_SCALE } from '@/ui/theme/typography';
 
 interface SheetProps {
   isOpen: boolean;
@@ -28,7 +29,13 @@ export function Sheet(props: SheetProps) {
   if (props.isOpen && !hasOpened) {
     setHasOpened(true);
   }
-  return hasOpened ? <MountedSheet {...props} /> : null;
+  if (!hasOpened) return null;
+  return (
+    // A sheet that a header's button opens must not inherit the header's limit.
+    <MaxFontScaleContext value={MAX_FONT_SCALE}>
+      <MountedSheet {...props} />
+    </MaxFontScaleContext>
+  );
 }
 
 export function SheetGrabber() {
@@ -79,16 +86,9 @@ function MountedSheet({
       onClose={() => onCloseRef.current()}
     >
       <View style={styles.header}>
-        <View style={layoutStyles.fill}>
-          <Text role="heading" variant="heading" numberOfLines={3}>
-            {title}
-          </Text>
-          {message ? (
-            <Text variant="detail" color="textSecondary" style={styles.message}>
-              {message}
-            </Text>
-          ) : null}
-        </View>
+        <Text role="heading" variant="heading" numberOfLines={3} style={layoutStyles.fill}>
+          {title}
+        </Text>
         {trailing}
       </View>
       <ScrollView
@@ -96,6 +96,11 @@ function MountedSheet({
         style={styles.scroll}
         contentContainerStyle={styles.content}
       >
+        {message ? (
+          <Text variant="detail" color="textSecondary" style={styles.message}>
+            {message}
+          </Text>
+        ) : null}
         {children}
       </ScrollView>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
@@ -128,7 +133,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
   },
-  message: { marginTop: spacing.xs },
+  message: { marginTop: -spacing.sm },
   scroll: { flexGrow: 0, flexShrink: 1 },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   footer: {

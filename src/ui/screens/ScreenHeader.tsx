@@ -5,11 +5,13 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/ui/controls/IconButton';
-import { Text } from '@/ui/display/Text';
+import { MaxFontScaleContext, Text } from '@/ui/display/Text';
 import { goBack } from '@/ui/screens/goBack';
+import { useIsCompactWidth } from '@/ui/theme/compactLayout';
 import { layoutStyles } from '@/ui/theme/layoutStyles';
 import { createThemedStyles } from '@/ui/theme/ThemeProvider';
 import { sizes, spacing } from '@/ui/theme/tokens';
+import { MAX_HEADER_FONT_SCALE } from '@/ui/theme/typography';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -34,38 +36,42 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const hasWideSides = !useIsCompactWidth() && Boolean(leading || trailing);
+  const sideStyle = [styles.side, hasWideSides && styles.wideSide];
   return (
     <View style={[styles.container, { paddingTop: insets.top }]}>
-      <View style={[layoutStyles.readableWidth, styles.bar]}>
-        <View style={styles.side}>
-          {leading ?? (
-            <IconButton
-              icon="chevron-left"
-              size={30}
-              label={t('actions.back')}
-              onPress={() => goBack(fallbackHref)}
-            />
-          )}
-        </View>
-        <View style={styles.titles}>
-          <Text
-            role="heading"
-            variant="rowTitle"
-            align="center"
-            numberOfLines={1}
-            style={styles.title}
-          >
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="caption" color="textSecondary" align="center" numberOfLines={1}>
-              {subtitle}
+      <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+        <View style={[layoutStyles.readableWidth, styles.bar]}>
+          <View style={sideStyle}>
+            {leading ?? (
+              <IconButton
+                icon="chevron-left"
+                size={30}
+                label={t('actions.back')}
+                onPress={() => goBack(fallbackHref)}
+              />
+            )}
+          </View>
+          <View style={styles.titles}>
+            <Text
+              role="heading"
+              variant="rowTitle"
+              align="center"
+              numberOfLines={subtitle ? 1 : 2}
+              style={styles.title}
+            >
+              {title}
             </Text>
-          ) : null}
+            {subtitle ? (
+              <Text variant="caption" color="textSecondary" align="center" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          <View style={[sideStyle, styles.trailing]}>{trailing}</View>
         </View>
-        <View style={[styles.side, styles.trailing]}>{trailing}</View>
-      </View>
-      {header ? <View style={[layoutStyles.readableWidth, styles.pinned]}>{header}</View> : null}
+        {header ? <View style={[layoutStyles.readableWidth, styles.pinned]}>{header}</View> : null}
+      </MaxFontScaleContext>
     </View>
   );
 }
@@ -84,7 +90,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.xs,
   },
   // Equal minimum widths centre the title; a wider control takes its space from the title.
-  side: { flexDirection: 'row', alignItems: 'center', minWidth: 76 },
+  side: { flexDirection: 'row', alignItems: 'center', minWidth: sizes.touchTarget + spacing.xs },
+  wideSide: { minWidth: 80 },
   trailing: { justifyContent: 'flex-end', paddingRight: spacing.xs },
   titles: { flex: 1 },
   title: { fontSize: 17 },

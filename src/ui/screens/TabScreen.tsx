@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Text } from '@/ui/display/Text';
+import { MaxFontScaleContext, Text } from '@/ui/display/Text';
 import { type RefreshHandler, ScrollContent } from '@/ui/screens/scrolling';
 import { layoutStyles } from '@/ui/theme/layoutStyles';
 import { createThemedStyles } from '@/ui/theme/ThemeProvider';
 import { sizes, spacing } from '@/ui/theme/tokens';
+import { MAX_HEADER_FONT_SCALE } from '@/ui/theme/typography';
 
 interface TabScreenProps {
   title: string;
@@ -31,15 +32,17 @@ export function TabScreen({
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <View style={[layoutStyles.readableWidth, styles.header]}>
-        <View style={styles.titleRow}>
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
-          {trailing}
+      <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+        <View style={[layoutStyles.readableWidth, styles.header]}>
+          <View style={styles.titleRow}>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            {trailing}
+          </View>
+          {header}
         </View>
-        {header}
-      </View>
+      </MaxFontScaleContext>
       <View style={layoutStyles.fill}>
         {isScrollable ? <ScrollContent onRefresh={onRefresh}>{children}</ScrollContent> : children}
       </View>
@@ -49,7 +52,16 @@ export function TabScreen({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  // The bottom padding overlaps the content's top padding, so scrolled content stays clear of it.
+  header: {
+    zIndex: 1,
+    gap: spacing.sm,
+    marginBottom: -spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+    backgroundColor: colors.background,
+  },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

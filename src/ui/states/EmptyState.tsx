@@ -4,6 +4,7 @@ import { Button } from '@/ui/controls/Button';
 import { IconDisc, type IconName } from '@/ui/display/Icon';
 import { Text } from '@/ui/display/Text';
 import { StateIllustration } from '@/ui/states/StateIllustration';
+import { useIsCompactHeight } from '@/ui/theme/compactLayout';
 import { spacing } from '@/ui/theme/tokens';
 import { type Tone, toneColors } from '@/ui/theme/tones';
 import type { Action } from '@/ui/types';
@@ -31,12 +32,19 @@ export function EmptyState({
   const { foreground, background } = toneColors[tone];
   const iconColor = tone === 'neutral' ? 'textSecondary' : foreground;
   const buttonSize = isCompact ? 'small' : 'regular';
+  const hasIllustration = !useIsCompactHeight() && !isCompact;
   return (
-    <View style={[styles.container, isCompact ? styles.compact : styles.full]}>
-      {isCompact ? (
-        <IconDisc icon={icon} size={48} color={iconColor} backgroundColor={background} />
-      ) : (
+    <View
+      style={[
+        styles.container,
+        isCompact ? styles.compact : styles.full,
+        hasIllustration && styles.illustrated,
+      ]}
+    >
+      {hasIllustration ? (
         <StateIllustration icon={icon} color={iconColor} />
+      ) : (
+        <IconDisc icon={icon} size={48} color={iconColor} backgroundColor={background} />
       )}
       <View style={styles.text}>
         <Text role="heading" variant={isCompact ? 'rowTitle' : 'heading'} align="center">
@@ -62,7 +70,8 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', justifyContent: 'center' },
-  full: { flexGrow: 1, gap: 20, paddingHorizontal: spacing.lg, paddingVertical: 48 },
+  full: { flexGrow: 1, gap: spacing.md, paddingVertical: spacing.sm },
+  illustrated: { gap: 20, paddingHorizontal: spacing.lg, paddingVertical: 48 },
   compact: { gap: spacing.md, paddingVertical: spacing.md },
   text: { gap: 6, maxWidth: 320 },
   actions: { gap: spacing.xs, maxWidth: '100%' },

@@ -29,3 +29,6 @@ export type TextVariant = keyof typeof textVariants;
 
 /** Upper bound on the system font scale; WCAG 1.4.4 requires 200%. */
 export const MAX_FONT_SCALE = 2;
+
+/** Upper bound for `title` text and for pinned headers, which would otherwise fill the screen. */
+export const MAX_HEADER_FONT_SCALE = 1.2;
