@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatCount } from '@/i18n/format';
 import { TypeBadge } from '@/places/components/TypeBadge';
@@ -22,9 +22,6 @@ import {
   Text,
   Touchable,
 } from '@/ui';
-
-/** The window width, at the default text size, from which the four counts fit on one row. */
-const MIN_SINGLE_ROW_WIDTH = 350;
 
 interface PlaceLinkProps {
   placeId: string;
@@ -50,8 +47,6 @@ function PlaceLink({ placeId, name, type, children }: PlaceLinkProps) {
 
 export function StatisticsCard({ statistics }: { statistics: PlaceStatistics }) {
   const { t } = useTranslation('statistics');
-  const { width, fontScale } = useWindowDimensions();
-  const hasTwoRows = width / fontScale < MIN_SINGLE_ROW_WIDTH;
   const { placeId, name, type, countryName, averageRating, reviewCount } = statistics;
   const counts = [
     { label: t('views7Days'), count: statistics.views7Days },
@@ -90,5 +85,4 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: sizes.touchTarget,
   },
-  halfWidth: { width: '50%' },
 });

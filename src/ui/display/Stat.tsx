@@ -1,8 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/ui/display/Text';
-import { useIsCompactWidth } from '@/ui/theme/compactLayout';
 import { spacing } from '@/ui/theme/tokens';
+
+/** The window width, at a font scale of 1, from which four counts fit in one row. */
+const MIN_SINGLE_ROW_WIDTH = 350;
 
 interface StatProps {
   label: string;
@@ -28,13 +30,14 @@ export function Stat({ label, value, unit, labelPosition = 'above' }: StatProps)
   );
 }
 
-/** Four counts in one row, or in two columns at a compact width. */
+/** Four counts in one row, or in two columns when the window is narrow or the text is large. */
 export function StatRow({ stats }: { stats: readonly Pick<StatProps, 'label' | 'value'>[] }) {
-  const isCompactWidth = useIsCompactWidth();
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoColumns = width / fontScale < MIN_SINGLE_ROW_WIDTH;
   return (
     <View style={styles.row}>
       {stats.map((stat) => (
-        <View key={stat.label} style={isCompactWidth && styles.column}>
+        <View key={stat.label} style={hasTwoColumns && styles.column}>
           <Stat {...stat} labelPosition="below" />
         </View>
       ))}
