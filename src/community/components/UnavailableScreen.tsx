@@ -11,7 +11,7 @@ interface UnavailableScreenProps {
   onRetry?: () => unknown;
 }
 
-/** Stands in for a screen whose group, category, thread or entry is not available. */
+/** The fallback for a screen whose group, category, thread or entry is not available. */
 export function UnavailableScreen({
   title,
   status,

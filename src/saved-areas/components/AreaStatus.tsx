@@ -52,16 +52,15 @@ function AgeTags({ updatedAt }: Pick<SavedArea, 'updatedAt'>) {
   if (updatedAt === null) {
     return <Tag tone="caution" icon="progress-download" label={t('status.incomplete')} />;
   }
+  const isStale = currentTime - updatedAt > millisecondsInDay;
   return (
     <>
       <Tag
-        tone="success"
+        tone={isStale ? 'neutral' : 'success'}
         icon="check"
         label={t('status.updated', { age: formatRelativeTime(updatedAt) })}
       />
-      {currentTime - updatedAt > millisecondsInDay && (
-        <Tag tone="caution" icon="weather-windy" label={t('status.oldForecasts')} />
-      )}
+      {isStale && <Tag tone="caution" icon="weather-windy" label={t('status.oldForecasts')} />}
     </>
   );
 }

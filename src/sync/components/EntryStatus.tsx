@@ -18,7 +18,7 @@ type Props = {
   hasActions?: boolean;
 };
 
-/** The mark on an unsent item: waiting, sending, or failed with its reason and what to do. */
+/** The status of a queue entry: waiting, sending, or failed with its reason and actions. */
 export function EntryStatus({ entry, hasActions = false }: Props): ReactElement {
   const { t } = useTranslation('sync');
   const progress = useSendProgress(entry.id);
@@ -32,13 +32,13 @@ export function EntryStatus({ entry, hasActions = false }: Props): ReactElement 
   }
   return (
     <View style={styles.container}>
-      <WaitingOrFailedMark entry={entry} />
+      <WaitingOrFailedTag entry={entry} />
       {(hasActions || entry.failure) && <EntryActions entry={entry} />}
     </View>
   );
 }
 
-function WaitingOrFailedMark({ entry: { failure } }: { entry: QueueEntry }): ReactElement {
+function WaitingOrFailedTag({ entry: { failure } }: { entry: QueueEntry }): ReactElement {
   const { t } = useTranslation('sync');
   if (!failure) return <Tag icon="clock-outline" label={t('status.waiting')} tone="caution" />;
   const reason = getCodeMessage(failure.fieldErrors[0]?.code ?? '', getCodeMessage(failure.code));
