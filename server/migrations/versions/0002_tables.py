@@ -292,6 +292,24 @@ def upgrade() -> None:
         postgresql_ops={},
     )
     op.create_index(op.f("ix_places_created_by"), "places", ["created_by"], unique=False)
+    op.create_index(
+        "ix_places_filters",
+        "places",
+        ["lon", "lat"],
+        unique=False,
+        postgresql_include=[
+            "popularity",
+            "id",
+            "type",
+            "services",
+            "amenities",
+            "shelter_from",
+            "estimated_shelter_from",
+            "rating_sum",
+            "review_count",
+        ],
+        postgresql_where=sa.text("status = 'active'"),
+    )
     op.create_index(op.f("ix_places_index_cell_key"), "places", ["index_cell_key"], unique=False)
     op.create_index(
         op.f("ix_places_lon_lat_popularity_id"),
@@ -660,6 +678,22 @@ def downgrade() -> None:
         postgresql_where=sa.text("status = 'active'"),
     )
     op.drop_index(op.f("ix_places_index_cell_key"), table_name="places")
+    op.drop_index(
+        "ix_places_filters",
+        table_name="places",
+        postgresql_include=[
+            "popularity",
+            "id",
+            "type",
+            "services",
+            "amenities",
+            "shelter_from",
+            "estimated_shelter_from",
+            "rating_sum",
+            "review_count",
+        ],
+        postgresql_where=sa.text("status = 'active'"),
+    )
     op.drop_index(op.f("ix_places_created_by"), table_name="places")
     op.drop_geospatial_index(
         "idx_places_position", table_name="places", postgresql_using="gist", column_name="position"

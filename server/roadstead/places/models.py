@@ -24,6 +24,15 @@ from roadstead.places.vocabulary import (
 )
 
 IS_ACTIVE_SQL = text("status = 'active'")
+FILTERED_COLUMN_NAMES = (
+    "type",
+    "services",
+    "amenities",
+    "shelter_from",
+    "estimated_shelter_from",
+    "rating_sum",
+    "review_count",
+)
 
 
 class Place(SQLModel, table=True):
@@ -37,6 +46,14 @@ class Place(SQLModel, table=True):
         # The map query reads the first index for a large bbox and the second for a small one.
         Index(None, "popularity", "id", "lon", "lat", postgresql_where=IS_ACTIVE_SQL),
         Index(None, "lon", "lat", "popularity", "id", postgresql_where=IS_ACTIVE_SQL),
+        # Covers every filter, so that a rare combination does not read each row in the bbox.
+        Index(
+            "ix_places_filters",
+            "lon",
+            "lat",
+            postgresql_include=["popularity", "id", *FILTERED_COLUMN_NAMES],
+            postgresql_where=IS_ACTIVE_SQL,
+        ),
         Index(
             "ix_places_search_name_prefix",
             "search_name",

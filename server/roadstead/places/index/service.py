@@ -47,7 +47,8 @@ def read_cells(session: Session, cell_keys: list[int]) -> PlaceIndexCells:
     rows = session.connection().execute(
         select_columns(type_coerce(Place.index_cell_key, Integer), *SUMMARY_COLUMNS)
         .where(col(Place.index_cell_key).in_(cell_keys), col(Place.status) == "active")
-        .order_by(col(Place.index_cell_key), col(Place.id))
+        # Similar rows next to each other compress better.
+        .order_by(Place.type, col(Place.review_count), col(Place.index_cell_key), col(Place.id))
     )
     regions: dict[tuple[str, str, str], int] = {}
     encoded_rows = [encode_row(row[0], build_summary_json(row[1:]), regions) for row in rows]
