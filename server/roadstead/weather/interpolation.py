@@ -48,8 +48,8 @@ class GriddedRun:
             return np.full(len(timestamps), np.nan)
         weights = np.array([cell.weight for cell in cells])
         values = np.array(
-            [[array.item(row, column) for row, column, _ in cells] for array in series.arrays]
-        )
+            [[array.item(row, column) for array in series.arrays] for row, column, _ in cells]
+        ).T
         if variable is not Variable.WAVE_DIRECTION:
             return interpolate_in_time(series.timestamps, values @ weights, timestamps)
         east = interpolate_in_time(

@@ -74,7 +74,8 @@ def build_forecasts(
 
 
 def round_to_tenth(value: float) -> float | None:
-    return None if math.isnan(value) else max(0.0, round(value, 1))
+    # `round(value, 1)` converts to decimal text and back, which is several times slower.
+    return None if math.isnan(value) else max(0, round(value * 10)) / 10
 
 
 def build_step(time: datetime, values: dict[Variable, float]) -> ForecastStep:
