@@ -1,6 +1,7 @@
 """Sample reports and moderators' actions, on content that is invented to be reported."""
 
 from datetime import timedelta
+from typing import Any
 
 from sqlmodel import Session
 
@@ -41,7 +42,7 @@ def load_samples(session: Session, settings: Settings, members: list[User]) -> N
     )
     session.add(advertiser)
     session.flush()
-    published = {"user_id": advertiser.id, "created_at": now - timedelta(days=2)}
+    published: dict[str, Any] = {"user_id": advertiser.id, "created_at": now - timedelta(days=2)}
 
     store = ImageStore(session, settings.media_directory)
     photo = Media(
