@@ -16,6 +16,12 @@ test('a label prefers a side that the edge of the screen does not cut', () => {
   expect(placeLabel(createRequest(350), [], VIEW)).toEqual({ x: -50, y: 0 });
 });
 
+test('a label that must fit is dropped when its only free side is clipped', () => {
+  const occupiedBoxes = [createBox({ x: 300, y: 100 }, 30, 30)];
+
+  expect(placeLabel({ ...createRequest(350), mustFit: true }, occupiedBoxes, VIEW)).toBeNull();
+});
+
 test('a label is dropped when earlier labels occupy every side', () => {
   const occupiedBoxes: ReturnType<typeof createBox>[] = [];
   placeLabel(createRequest(200), occupiedBoxes, VIEW);

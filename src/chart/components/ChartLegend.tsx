@@ -15,7 +15,6 @@ import { spacing, Text } from '@/ui';
 const SCALE_BAR_MAX_WIDTH = 70;
 /** From this zoom, one pixel of the bundled satellite picture is over 50 px wide. */
 const COARSE_IMAGERY_MIN_ZOOM = 10;
-const MAX_FONT_SCALE = 1.2;
 
 type Props = {
   viewport: Viewport | null;
@@ -57,21 +56,19 @@ export function ChartLegend(props: Props): ReactElement {
       style={[styles.legend, { left: insets.left, right: insets.right, bottom: insets.bottom }]}
     >
       <ChartNotice tileStatus={tileStatus} isImageryCoarse={isImageryCoarse} />
-      <View style={styles.row}>
+      {/* Imagery can be as light as the text, so a shadow alone is not enough there. */}
+      <View
+        style={[styles.row, mapStyle === 'satellite' && { backgroundColor: palette.labelHalo }]}
+      >
         {scaleBar && (
           <View style={styles.scale}>
             <View style={[styles.bar, { width: scaleBar.width, borderColor: palette.townLabel }]} />
-            <Text
-              weight="semibold"
-              isTabular
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-              style={textStyle}
-            >
+            <Text weight="semibold" isTabular allowFontScaling={false} style={textStyle}>
               {t('scale', { distance: scaleBar.nauticalMiles })}
             </Text>
           </View>
         )}
-        <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={textStyle}>
+        <Text allowFontScaling={false} style={textStyle}>
           {joinDetails([t(`attribution.${mapStyle}`), ...imageryCredits, t('notForNavigation')])}
         </Text>
       </View>
@@ -87,8 +84,16 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
     pointerEvents: 'none',
   },
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, maxWidth: '100%' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    maxWidth: '100%',
+    marginLeft: -spacing.xs,
+    paddingHorizontal: spacing.xs,
+    borderRadius: spacing.xs,
+  },
   scale: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  text: { flexShrink: 1, fontSize: 9.5, lineHeight: 13, textShadowRadius: 3 },
+  text: { flexShrink: 1, fontSize: 10, lineHeight: 13, textShadowRadius: 3 },
   bar: { height: 4, borderWidth: 1, borderTopWidth: 0 },
 });

@@ -41,6 +41,8 @@ type Candidate = {
   offset: Point;
   gap: number;
   hasDot?: boolean;
+  /** The marker's tail takes the space below it. */
+  hasTail?: boolean;
 };
 
 const NO_OFFSET = { x: 0, y: 0 };
@@ -82,11 +84,12 @@ function moveBesideMarker(candidate: Candidate, markerBoxes: Box[]): Candidate {
 
 /** Returns the centre of the label relative to the candidate's origin, or null. */
 function placeCandidate(candidate: Candidate, width: number, occupiedBoxes: Box[], view: Box) {
-  const { kind, origin, offset, gap, hasDot } = candidate;
+  const { kind, origin, offset, gap, hasDot, hasTail } = candidate;
   const anchor = { x: origin.x + offset.x, y: origin.y + offset.y };
   const dotBox = createBox(anchor, TOWN_DOT_SIZE, TOWN_DOT_SIZE);
   if (hasDot && occupiedBoxes.some((box) => intersectsBox(box, dotBox))) return null;
-  const request = { anchor, width, height: LABEL_HEIGHT, gap, sides: LABEL_STYLES[kind].sides };
+  const sides = LABEL_STYLES[kind].sides.filter((side) => !hasTail || side !== 'below');
+  const request = { anchor, width, height: LABEL_HEIGHT, gap, sides, mustFit: kind === 'place' };
   const center = placeLabel(request, occupiedBoxes, view);
   if (center && hasDot) occupiedBoxes.push(dotBox);
   return center && { x: center.x + offset.x, y: center.y + offset.y };
@@ -124,14 +127,21 @@ export class LabelLayer {
     const markerBoxes: Box[] = [];
     const unnamedMarkerBoxes: Box[] = [];
     const placeCandidates: Candidate[] = [];
-    for (const { position, offset = NO_OFFSET, radius, pin } of footprints) {
+    for (const { position, offset = NO_OFFSET, radius, pin, hasTail } of footprints) {
       const origin = this.map.project(toLatLng(position), zoom);
       const box = createBox(origin.add([offset.x, offset.y]), 2 * radius, 2 * radius);
       markerBoxes.push(box);
       if (pin && zoom >= PLACE_NAME_MIN_ZOOM) {
         // A name without its pin would seem to label open water.
         if (!intersectsBox(box, view)) continue;
-        placeCandidates.push({ text: pin.name, kind: 'place', origin, offset, gap: radius + 3 });
+        placeCandidates.push({
+          text: pin.name,
+          kind: 'place',
+          origin,
+          offset,
+          gap: radius + 3,
+          hasTail,
+        });
       } else {
         unnamedMarkerBoxes.push(box);
       }

@@ -33,6 +33,7 @@ export type MarkerFootprint = {
   offset?: Point;
   radius: number;
   pin?: ChartPin;
+  hasTail?: boolean;
 };
 
 type MarkerDefinition = MarkerFootprint & {
@@ -124,6 +125,7 @@ export class PinLayer {
       ...definition,
       key: `selected:${definition.key}`,
       radius: RAISED_PIN_RADIUS,
+      hasTail: true,
       attributes: { ...definition.attributes, 'aria-current': 'true' },
       createIcon: () => createRaisedPinIcon(pin),
     };

@@ -14,6 +14,8 @@ export type LabelRequest = {
   gap: number;
   /** In order of preference. */
   sides: readonly Side[];
+  /** Drops the label if the edge of the view would clip it. */
+  mustFit?: boolean;
 };
 
 export function createBox({ x, y }: Point, width: number, height: number): Box {
@@ -44,7 +46,7 @@ export function placeLabel(request: LabelRequest, occupiedBoxes: Box[], view: Bo
   const [choice] = options.sort(
     (first, second) => getOverflow(first.box) - getOverflow(second.box),
   );
-  if (!choice) return null;
+  if (!choice || (request.mustFit && getOverflow(choice.box) > 0)) return null;
   occupiedBoxes.push(createBox(choice.center, width + 2 * LABEL_PADDING, height + LABEL_PADDING));
   return choice.offset;
 }

@@ -6,7 +6,7 @@ import { FactTag, WarningCountTag } from '@/places/components/tags';
 import { type Fact, getFactIcon, getFactLabel } from '@/places/facts';
 import type { PlaceSummary } from '@/places/types';
 import { useDepthUnit } from '@/settings/store';
-import { createThemedStyles, Icon, radii, spacing, Tag } from '@/ui';
+import { createThemedStyles, Icon, radii, spacing, Tag, useIsCompactWidth } from '@/ui';
 
 const TAG_GAP = 6;
 
@@ -27,7 +27,8 @@ function FacilitiesTag({ facilities }: { facilities: Fact[] }) {
 export function FactTags({ place }: { place: PlaceSummary }) {
   const styles = useStyles();
   const depthRange = formatDepthRange(place.depthMinM, place.depthMaxM, useDepthUnit());
-  const facilities = [...place.services, ...place.amenities];
+  // With large text, another line of tags would push the card over its pin.
+  const facilities = useIsCompactWidth() ? [] : [...place.services, ...place.amenities];
   if (!depthRange && !place.seabed && facilities.length + place.warningCount === 0) return null;
   return (
     <View style={styles.tags}>

@@ -29,7 +29,7 @@ export function MapControls({ area, bottom, isAwaitingFix, onLocate }: MapContro
 
   return (
     <>
-      <View style={[styles.column, { bottom: bottom + spacing.md }]}>
+      <View style={[styles.column, { bottom: bottom + spacing.xl }]}>
         <FloatingButton
           icon="layers-outline"
           label={t('controls.layers')}

@@ -10,7 +10,16 @@ import { PhotoThumbnail } from '@/media/components/PhotoThumbnail';
 import { PendingPlaceTag } from '@/places/components/tags';
 import { getFactLabel } from '@/places/facts';
 import type { PlaceSummary } from '@/places/types';
-import { layoutStyles, radii, RatingSummary, sizes, spacing, Text, Touchable } from '@/ui';
+import {
+  layoutStyles,
+  radii,
+  RatingSummary,
+  sizes,
+  spacing,
+  Text,
+  Touchable,
+  useIsCompactWidth,
+} from '@/ui';
 import { TonightTag } from '@/weather/components/TonightTag';
 
 const PICTURE_SIZE = 64;
@@ -37,6 +46,7 @@ export function PlacePreview({ place }: { place: PlaceSummary }) {
   const { t } = useTranslation('map');
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < FULL_SIZE_MIN_HEIGHT;
+  const hasPicture = !useIsCompactWidth();
   return (
     <>
       <Touchable
@@ -45,9 +55,11 @@ export function PlacePreview({ place }: { place: PlaceSummary }) {
         style={styles.content}
       >
         <View style={styles.summary}>
-          <View aria-hidden>
-            <PlacePicture key={place.id} place={place} />
-          </View>
+          {hasPicture && (
+            <View aria-hidden>
+              <PlacePicture key={place.id} place={place} />
+            </View>
+          )}
           <View style={layoutStyles.fill}>
             <Text
               variant={isCompact ? 'rowTitle' : 'heading'}

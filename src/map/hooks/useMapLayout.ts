@@ -2,13 +2,15 @@ import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing } from '@/ui';
+import { sizes, spacing, useIsCompactHeight } from '@/ui';
 
 export type BottomPanel = 'card' | 'collapsedNearby' | 'expandedNearby';
 
-const CONTROLS_HEIGHT = 3 * (sizes.mapControl + spacing.md);
+const CONTROLS_HEIGHT = 3 * (sizes.mapControl + spacing.md) + spacing.md;
 const CONTROLS_WIDTH = sizes.mapControl + spacing.sm;
 const NEARBY_HEIGHT_FRACTION = 0.64;
+/** With large text, the list needs the room more than the map does. */
+const COMPACT_NEARBY_HEIGHT_FRACTION = 0.77;
 const NEARBY_MAX_HEIGHT = 560;
 
 /** Derives the map's uncovered area from the measured heights of the views that float over it. */
@@ -27,7 +29,10 @@ export function useMapLayout(bottomPanel: BottomPanel) {
     setHeights((current) => (current[view] === height ? current : { ...current, [view]: height }));
   }
 
-  const expandedNearby = Math.min(heights.screen * NEARBY_HEIGHT_FRACTION, NEARBY_MAX_HEIGHT);
+  const nearbyFraction = useIsCompactHeight()
+    ? COMPACT_NEARBY_HEIGHT_FRACTION
+    : NEARBY_HEIGHT_FRACTION;
+  const expandedNearby = Math.min(heights.screen * nearbyFraction, NEARBY_MAX_HEIGHT);
   const panelHeights = { ...heights, expandedNearby: Math.round(expandedNearby) };
   const bottom = panelHeights[bottomPanel];
   const hasRoomForControls =

@@ -35,7 +35,7 @@ export function NearbyHeader({ nearby, isExpanded, onPress }: NearbyHeaderProps)
         {isExpanded ? (
           closestPlace && !isBeyondRadius && <SunsetLabel place={closestPlace} />
         ) : (
-          <Text variant="detail" color="textSecondary" align="right" isTabular style={styles.peek}>
+          <Text variant="detail" color="textSecondary" isTabular>
             {peekText}
           </Text>
         )}
@@ -55,5 +55,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   titles: { flexGrow: 1, flexShrink: 1 },
-  peek: { flexShrink: 1 },
 });

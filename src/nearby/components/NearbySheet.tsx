@@ -11,6 +11,8 @@ import { SLIDE_DURATION_MS, useSheetDrag } from '@/nearby/hooks/useSheetDrag';
 import type { MapArea } from '@/nearby/origin';
 import type { PlaceSummary } from '@/places/types';
 import { createThemedStyles, layoutStyles, radii } from '@/ui';
+import { MaxFontScaleContext } from '@/ui/display/Text';
+import { MAX_HEADER_FONT_SCALE } from '@/ui/theme/typography';
 import { useDebouncedValue } from '@/ui/useDebouncedValue';
 
 interface NearbySheetProps {
@@ -58,11 +60,13 @@ export function NearbySheet({
           collapsable={false}
           onLayout={({ nativeEvent }) => onCollapsedHeightChange(nativeEvent.layout.height)}
         >
-          <NearbyHeader
-            nearby={nearby}
-            isExpanded={isExpanded}
-            onPress={() => isDragging || onExpandedChange(!isExpanded)}
-          />
+          <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+            <NearbyHeader
+              nearby={nearby}
+              isExpanded={isExpanded}
+              onPress={() => isDragging || onExpandedChange(!isExpanded)}
+            />
+          </MaxFontScaleContext>
         </View>
       </GestureDetector>
       {isListVisible && <NearbyList nearby={nearby} onAddPlace={onAddPlace} />}

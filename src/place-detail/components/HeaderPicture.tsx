@@ -9,7 +9,16 @@ import { PhotoThumbnail } from '@/media/components/PhotoThumbnail';
 import type { MediaList } from '@/media/hooks/useMediaList';
 import { useHeaderSize } from '@/place-detail/layout';
 import type { PlaceSummary } from '@/places/types';
-import { createThemedStyles, type IconName, radii, sizes, spacing, Tag, Touchable } from '@/ui';
+import {
+  createThemedStyles,
+  type IconName,
+  radii,
+  sizes,
+  spacing,
+  Tag,
+  Touchable,
+  useIsCompactWidth,
+} from '@/ui';
 
 interface TagButtonProps {
   icon: IconName;
@@ -34,6 +43,7 @@ function TagButton({ icon, label, accessibilityLabel = label, onPress, style }: 
 export function HeaderPicture({ place, photos }: { place: PlaceSummary; photos: MediaList }) {
   const { t } = useTranslation(['placeDetail', 'media']);
   const styles = useStyles();
+  const isCompactWidth = useIsCompactWidth();
   const size = useHeaderSize();
   const chart = <ChartThumbnail position={place} pinType={place.type} {...size} />;
   const isFirstPhotoInvited =
@@ -58,7 +68,7 @@ export function HeaderPicture({ place, photos }: { place: PlaceSummary; photos: 
       {isFirstPhotoInvited && (
         <TagButton
           icon="camera-plus-outline"
-          label={t('media:photos.addFirst')}
+          label={t(isCompactWidth ? 'actions.photoLabel' : 'media:photos.addFirst')}
           onPress={() => openAsMember(`/places/${place.id}/add-photo`)}
           style={styles.end}
         />

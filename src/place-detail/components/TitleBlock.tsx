@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { openAsMember } from '@/auth/guard';
-import { formatCoordinates } from '@/geo';
+import { formatCoordinates, formatLatitude, formatLongitude, type Position } from '@/geo';
 import { detailStyles } from '@/place-detail/layout';
 import { copyCoordinates } from '@/place-detail/sharing';
 import { getFactLabel } from '@/places/facts';
@@ -18,6 +18,10 @@ import {
   Text,
   Touchable,
 } from '@/ui';
+import { MAX_HEADER_FONT_SCALE } from '@/ui/theme/typography';
+
+/** A longer name is set smaller, so that the warnings stay in view. */
+const LONG_NAME_LENGTH = 36;
 
 const ACTIONS = [
   { name: 'review', icon: 'star-outline', route: 'review' },
@@ -27,6 +31,13 @@ const ACTIONS = [
   { name: 'edit', icon: 'pencil-outline', route: 'edit' },
 ] as const;
 
+/** A line can break only between the latitude and the longitude. */
+function formatWrappableCoordinates({ lat, lon }: Position): string {
+  return [formatLatitude(lat), formatLongitude(lon)]
+    .map((text) => text.replaceAll(' ', '\u00A0'))
+    .join(' ');
+}
+
 export function TitleBlock({ place }: { place: PlaceSummary }) {
   const { t } = useTranslation('placeDetail');
   const styles = useStyles();
@@ -34,7 +45,12 @@ export function TitleBlock({ place }: { place: PlaceSummary }) {
   return (
     <View style={styles.surface}>
       <View style={[detailStyles.column, styles.content]}>
-        <Text role="heading" variant="title" selectable>
+        <Text
+          role="heading"
+          variant={place.name.length > LONG_NAME_LENGTH ? 'value' : 'title'}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          selectable
+        >
           {place.name}
         </Text>
         <View style={styles.summary}>
@@ -42,21 +58,20 @@ export function TitleBlock({ place }: { place: PlaceSummary }) {
             {`${getFactLabel(place.type)} · `}
           </Text>
           {place.countryName ? (
-            <View style={styles.country}>
-              <Touchable
-                role="link"
-                hitSlop={spacing.md}
-                onPress={() => router.push(`/guides/${place.countryCode}`)}
-                style={styles.shrinkable}
-              >
+            <Touchable
+              role="link"
+              aria-label={place.countryName}
+              hitSlop={spacing.md}
+              onPress={() => router.push(`/guides/${place.countryCode}`)}
+              style={styles.shrinkable}
+            >
+              <Text variant="detail" color="textSecondary">
                 <Text variant="label" color="accent">
                   {place.countryName}
                 </Text>
-              </Touchable>
-              <Text variant="detail" color="textSecondary">
                 {' · '}
               </Text>
-            </View>
+            </Touchable>
           ) : null}
           <RatingSummary average={place.averageRating} reviewCount={place.reviewCount} isLong />
         </View>
@@ -66,7 +81,7 @@ export function TitleBlock({ place }: { place: PlaceSummary }) {
           style={styles.coordinates}
         >
           <Text variant="detail" color="textSecondary" isTabular style={styles.shrinkable}>
-            {coordinates}
+            {formatWrappableCoordinates(place)}
           </Text>
           <Icon name="content-copy" size={16} color="textSecondary" />
         </Touchable>
@@ -87,7 +102,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   surface: { paddingVertical: spacing.lg, backgroundColor: colors.surface },
   content: { gap: 2 },
   summary: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 2 },
-  country: { flexDirection: 'row', alignItems: 'flex-end', flexShrink: 1 },
   coordinates: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { formatList } from '@/i18n/format';
 import type { PlaceFormState } from '@/place-form/hooks/usePlaceForm';
 import { getCompassOptions, getSeabedOptions } from '@/places/facts';
-import { Banner, ChipsField, PickerField, spacing, TextField } from '@/ui';
+import { Banner, ChipsField, PickerField, spacing, TextField, useIsCompactWidth } from '@/ui';
 
 export function DetailsStep({ state: { form, values, check } }: { state: PlaceFormState }) {
   const { t } = useTranslation(['placeForm', 'places']);
   const { control } = form;
+  const isCompactWidth = useIsCompactWidth();
   const estimate = values.shelterFrom.length === 0 ? check.estimatedShelterFrom : [];
   return (
     <>
@@ -20,9 +21,9 @@ export function DetailsStep({ state: { form, values, check } }: { state: PlaceFo
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <View style={styles.depths}>
+      <View style={isCompactWidth ? styles.stackedDepths : styles.depths}>
         {(['depthMinM', 'depthMaxM'] as const).map((name) => (
-          <View key={name} style={styles.depth}>
+          <View key={name} style={!isCompactWidth && styles.depth}>
             <TextField
               control={control}
               name={name}
@@ -66,5 +67,6 @@ export function DetailsStep({ state: { form, values, check } }: { state: PlaceFo
 
 const styles = StyleSheet.create({
   depths: { flexDirection: 'row', gap: spacing.md },
+  stackedDepths: { gap: spacing.lg },
   depth: { flex: 1 },
 });

@@ -6,9 +6,10 @@ import { formatCoordinates, isWithinBounds, type Position } from '@/geo';
 import type { PlaceFormState } from '@/place-form/hooks/usePlaceForm';
 import { useBoatPosition } from '@/places/boat/store';
 import { setPlaceViewport } from '@/places/index/actions';
-import { playSelectionHaptic, radii } from '@/ui';
+import { playSelectionHaptic, radii, useIsCompactWidth } from '@/ui';
 
 const WINDOW_HEIGHT_FRACTION = 0.32;
+const COMPACT_HEIGHT = 130;
 
 function useIsKeyboardOpen(): boolean {
   const [isOpen, setIsOpen] = useState(false);
@@ -29,7 +30,8 @@ export function PositionMap({ state }: { state: PlaceFormState }) {
   const chartRef = useRef<ChartViewHandle>(null);
   const viewportRef = useRef<Viewport | null>(null);
   const boat = useBoatPosition();
-  const height = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
+  const regularHeight = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
+  const height = useIsCompactWidth() ? COMPACT_HEIGHT : regularHeight;
   const isKeyboardOpen = useIsKeyboardOpen();
 
   // Follows a typed or restored position that has left the view.

@@ -5,6 +5,7 @@ import { Text } from '@/ui/display/Text';
 import { playSelectionHaptic } from '@/ui/haptics';
 import { createThemedStyles } from '@/ui/theme/ThemeProvider';
 import { radii, sizes, spacing } from '@/ui/theme/tokens';
+import { MAX_HEADER_FONT_SCALE } from '@/ui/theme/typography';
 import type { Option } from '@/ui/types';
 
 const THUMB_INSET = 3;
@@ -49,6 +50,7 @@ export function SegmentedControl<Value extends string>({
                 weight={isSelected ? 'semibold' : 'medium'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
               >
                 {option.label}
               </Text>

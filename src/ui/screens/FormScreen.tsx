@@ -11,7 +11,6 @@ import { goBack } from '@/ui/screens/goBack';
 import type { ScreenHeaderProps } from '@/ui/screens/ScreenHeader';
 import { ScrollContent } from '@/ui/screens/scrolling';
 import { StackScreen } from '@/ui/screens/StackScreen';
-import { layoutStyles } from '@/ui/theme/layoutStyles';
 import { spacing } from '@/ui/theme/tokens';
 import type { Action } from '@/ui/types';
 
@@ -97,16 +96,21 @@ export function FormScreen({
       footer={
         <BottomBar>
           {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
-          <View style={layoutStyles.row}>
+          <View style={styles.actions}>
             {secondaryAction && (
-              <Button {...secondaryAction} variant="neutral" isDisabled={isSubmitting} />
+              <Button
+                {...secondaryAction}
+                variant="neutral"
+                isDisabled={isSubmitting}
+                style={styles.secondaryAction}
+              />
             )}
             <Button
               label={submitLabel}
               onPress={onSubmit}
               isLoading={isSubmitting}
               isDisabled={isSubmitDisabled}
-              style={layoutStyles.fill}
+              style={styles.submit}
             />
           </View>
         </BottomBar>
@@ -131,4 +135,10 @@ export function FormScreen({
   );
 }
 
-const styles = StyleSheet.create({ cancel: { marginLeft: spacing.xs } });
+const styles = StyleSheet.create({
+  // Side by side, the submit button takes the spare width. Otherwise each button fills a line.
+  actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
+  secondaryAction: { flexGrow: 1 },
+  submit: { flexGrow: 1000, maxWidth: '100%' },
+  cancel: { marginLeft: spacing.xs },
+});

@@ -60,6 +60,7 @@ export function ForecastContent({ forecast, now }: ForecastContentProps) {
             t('panel.laterRun', { run: describeRun(run), time: formatTime(run.startTime) }),
           ),
           t('panel.localTime'),
+          steps.some((step) => step.waveM !== null) && t('panel.openWater'),
         ])}
       </Text>
     </>

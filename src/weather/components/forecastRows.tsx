@@ -49,7 +49,7 @@ function GustCell({ gustKn }: { gustKn: number | null }) {
 }
 
 const renderSecondaryValue = (value: string) => (
-  <Text variant="caption" color="textSecondary" isTabular>
+  <Text variant="caption" color="textSecondary">
     {value}
   </Text>
 );
