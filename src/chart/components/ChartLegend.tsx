@@ -50,25 +50,27 @@ export function ChartLegend(props: Props): ReactElement {
     findImageryAt(imagery, viewport).length === 0;
   const imageryCredits = new Set(listVisibleImagery(props).map((set) => set.attribution));
   const textStyle = [styles.text, { color: palette.townLabel, textShadowColor: palette.labelHalo }];
+  // Imagery can be as light as the text, so a shadow alone is not enough there.
+  const backingStyle = mapStyle === 'satellite' && [
+    styles.backing,
+    { backgroundColor: palette.labelHalo },
+  ];
 
   return (
     <View
       style={[styles.legend, { left: insets.left, right: insets.right, bottom: insets.bottom }]}
     >
       <ChartNotice tileStatus={tileStatus} isImageryCoarse={isImageryCoarse} />
-      {/* Imagery can be as light as the text, so a shadow alone is not enough there. */}
-      <View
-        style={[styles.row, mapStyle === 'satellite' && { backgroundColor: palette.labelHalo }]}
-      >
+      <View style={styles.row}>
         {scaleBar && (
-          <View style={styles.scale}>
+          <View style={[styles.scale, backingStyle]}>
             <View style={[styles.bar, { width: scaleBar.width, borderColor: palette.townLabel }]} />
             <Text weight="semibold" isTabular allowFontScaling={false} style={textStyle}>
               {t('scale', { distance: scaleBar.nauticalMiles })}
             </Text>
           </View>
         )}
-        <Text allowFontScaling={false} style={textStyle}>
+        <Text allowFontScaling={false} style={[textStyle, backingStyle]}>
           {joinDetails([t(`attribution.${mapStyle}`), ...imageryCredits, t('notForNavigation')])}
         </Text>
       </View>
@@ -84,15 +86,8 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
     pointerEvents: 'none',
   },
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    maxWidth: '100%',
-    marginLeft: -spacing.xs,
-    paddingHorizontal: spacing.xs,
-    borderRadius: spacing.xs,
-  },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, maxWidth: '100%' },
+  backing: { paddingHorizontal: spacing.xs, borderRadius: spacing.xs },
   scale: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   text: { flexShrink: 1, fontSize: 10, lineHeight: 13, textShadowRadius: 3 },
   bar: { height: 4, borderWidth: 1, borderTopWidth: 0 },

@@ -74,8 +74,14 @@ export class CameraController {
       this.deferredAction ??= () => this.reveal(position);
     } else if (this.map.getBounds().contains(toLatLng(position))) {
       const [paddingTopLeft, paddingBottomRight] = this.getPadding();
-      const hasRoom = this.map.getSize().y > paddingTopLeft.y + paddingBottomRight.y;
-      if (hasRoom) this.map.panInside(toLatLng(position), { paddingTopLeft, paddingBottomRight });
+      // In a low strip of map, the pin above the position needs the room more than the margin below.
+      const excess = Math.max(
+        0,
+        paddingTopLeft.y + paddingBottomRight.y - this.map.getSize().y + 1,
+      );
+      if (excess > MARKER_PADDING.bottom) return;
+      paddingBottomRight.y -= excess;
+      this.map.panInside(toLatLng(position), { paddingTopLeft, paddingBottomRight });
     }
   }
 

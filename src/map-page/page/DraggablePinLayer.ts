@@ -2,12 +2,18 @@ import { type Map as LeafletMap, type Marker, marker } from 'leaflet';
 
 import { sendToApp } from '@/map-page/page/bridge';
 import { toLatLng, toPosition } from '@/map-page/page/conversions';
-import { createRaisedPinIcon } from '@/map-page/page/markerIcons';
+import {
+  createRaisedPinIcon,
+  RAISED_PIN_OFFSET,
+  RAISED_PIN_RADIUS,
+} from '@/map-page/page/markerIcons';
+import type { MarkerFootprint } from '@/map-page/page/PinLayer';
 import type { DraggablePin } from '@/map-page/protocol';
 
 const PANE_NAME = 'draggable';
 
 export class DraggablePinLayer {
+  footprints: MarkerFootprint[] = [];
   private pinMarker: Marker | null = null;
 
   constructor(
@@ -20,6 +26,8 @@ export class DraggablePinLayer {
   setPin(pin: DraggablePin | null): void {
     this.pinMarker?.remove();
     this.pinMarker = pin && this.addMarker(pin);
+    const offset = { x: 0, y: -RAISED_PIN_OFFSET };
+    this.footprints = pin ? [{ position: pin, offset, radius: RAISED_PIN_RADIUS }] : [];
   }
 
   private addMarker(pin: DraggablePin): Marker {

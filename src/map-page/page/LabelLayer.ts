@@ -19,6 +19,8 @@ const PLACE_NAME_MIN_ZOOM = 12;
 const RENDER_MARGIN_PX = 100;
 const MAX_LABEL_WIDTH = 150;
 const LABEL_HEIGHT = 15;
+/** The app draws the scale and the attribution in a strip this high, above the bottom inset. */
+const LEGEND_HEIGHT = 30;
 const TOWN_DOT_SIZE = 5;
 
 type Kind = LabelKind | 'place';
@@ -111,6 +113,7 @@ function createLabelElement({ text, kind }: Candidate, width: number, center: Po
 
 /** Names of places and of the base map, placed for the whole view so that no tile edge cuts one. */
 export class LabelLayer {
+  bottomInset = 0;
   private markers = new Map<string, Marker>();
   private readonly textContext = document.createElement('canvas').getContext('2d')!;
 
@@ -152,7 +155,9 @@ export class LabelLayer {
     const tileCandidates = listTileCandidates(tiles, zoom)
       .filter(({ origin }) => renderBounds.contains([origin.x, origin.y]))
       .map((candidate) => moveBesideMarker(candidate, unnamedMarkerBoxes));
-    const occupiedBoxes = [...markerBoxes];
+    const legendBottom = view.bottom - this.bottomInset;
+    const legendBox = { ...view, top: legendBottom - LEGEND_HEIGHT, bottom: legendBottom };
+    const occupiedBoxes = [legendBox, ...markerBoxes];
     for (const candidate of [...placeCandidates, ...tileCandidates]) {
       const width = this.measureWidth(candidate);
       const center = placeCandidate(candidate, width, occupiedBoxes, view);

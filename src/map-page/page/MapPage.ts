@@ -88,6 +88,8 @@ export class MapPage {
         return this.camera.setAppearance(message.appearance);
       case 'insets':
         this.camera.setInsets(message.insets);
+        this.labelLayer.bottomInset = message.insets.bottom;
+        this.renderMarkers();
         return this.revealSelectedPin();
       case 'pins':
         this.pinLayer.setPins(message.columns);
@@ -97,7 +99,8 @@ export class MapPage {
       case 'boat':
         return this.boatLayer.setBoat(message.boat);
       case 'draggablePin':
-        return this.draggablePinLayer.setPin(message.pin);
+        this.draggablePinLayer.setPin(message.pin);
+        return this.renderMarkers();
       case 'camera':
         return this.camera.moveTo(message.target);
       case 'tile':
@@ -120,7 +123,9 @@ export class MapPage {
   private renderMarkers(): void {
     if (this.isZooming) return;
     this.pinLayer.render();
-    const footprints = [...this.pinLayer.footprints, ...this.boatLayer.footprints];
+    const footprints = [this.pinLayer, this.boatLayer, this.draggablePinLayer].flatMap(
+      (layer) => layer.footprints,
+    );
     this.labelLayer.render(this.baseLayer.listChartTiles(), footprints);
   }
 }

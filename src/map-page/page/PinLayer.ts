@@ -9,6 +9,7 @@ import {
   createRaisedPinIcon,
   getClusterDiameter,
   RAISED_PIN_OFFSET,
+  RAISED_PIN_RADIUS,
 } from '@/map-page/page/markerIcons';
 import { padPixelBounds, type PinCluster, PinClusterer } from '@/map-page/page/PinClusterer';
 import { encodePins } from '@/map-page/pinColumns';
@@ -22,7 +23,6 @@ import type { Point } from '@/map-page/tileGrid';
 
 const RENDER_MARGIN_PX = 120;
 const PIN_RADIUS = 15;
-const RAISED_PIN_RADIUS = 22;
 /** Leaflet adds a marker's y coordinate to its z-index, so steps must exceed a marker's height. */
 const Z_INDEX_STEP = 100;
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));

@@ -9,6 +9,7 @@ import type { Point } from '@/map-page/tileGrid';
 const TOUCH_TARGET_SIZE = 48;
 /** The distance from the tip of a selected pin's tail to the centre of its disc. */
 export const RAISED_PIN_OFFSET = 31;
+export const RAISED_PIN_RADIUS = 22;
 
 const SYMBOL_PATHS: Record<PinType | 'neutral', string> = {
   neutral: mdiCrosshairsGps,

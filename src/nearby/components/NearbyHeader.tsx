@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     paddingBottom: spacing.sm,
   },
-  titles: { flexGrow: 1, flexShrink: 1 },
+  titles: { flex: 1 },
 });
