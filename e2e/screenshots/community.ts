@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { fillThreadForm, getGroupId, sendGroupPost, sendReply } from '../support/community';
 import { expect, test } from '../support/screenshots';
-import { signInSampleMember } from '../support/server';
+import { createMember, signInSampleMember } from '../support/server';
 
 const THREAD_TITLE = 'How much chain do you put out in a crowded bay?';
 
@@ -109,4 +109,19 @@ test('loading, error and offline', async ({ app, page, capture }) => {
   await app.restart('/threads/1');
   await waitForText(page, 'No connection');
   await capture('thread-offline');
+});
+
+test('long names', async ({ app, page, capture }) => {
+  const member = await createMember({ displayName: 'Maximiliane von Hohenzollern-Sigmaringen' });
+  await member.api.PATCH('/me', { body: { boatName: 'Spirit of the Northern Trade Winds II' } });
+  const title = 'Wintering ashore between Preveza and Messolonghi: which yard takes a catamaran?';
+  const text = 'Prices: https://example.com/boatyards/ionian/hardstanding_and_haul_out_prices.pdf';
+  await member.api.POST('/threads', { body: { category: 'general', title, text } });
+
+  await app.open('/forum/general');
+  await waitForText(page, title);
+  await capture('category-long-names');
+  await page.getByText(title).click();
+  await waitForText(page, 'No replies yet');
+  await capture('thread-long-names');
 });

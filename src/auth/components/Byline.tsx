@@ -31,7 +31,7 @@ export function Byline({ author: givenAuthor, time, menu }: BylineProps) {
           {isViewer ? t('you') : (name ?? t('formerSailor'))}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
-          {joinDetails([author?.boatName, formatRelativeTime(time)])}
+          {joinDetails([formatRelativeTime(time), author?.boatName])}
         </Text>
       </View>
       {menu ? <View style={styles.menu}>{menu}</View> : null}

@@ -34,7 +34,8 @@ export function SentThread({ thread, draftId, refetchThread }: SentThreadProps) 
   const categoryHref = `/forum/${thread.category}`;
 
   function scrollToNewReply() {
-    if (order === 'newest') listRef.current?.scrollToTop({ animated: true });
+    if (order === 'newest')
+      requestAnimationFrame(() => listRef.current?.scrollToTop({ animated: true }));
     // The reply would otherwise be behind pages that are not loaded.
     else if (query.hasNextPage && isOnline) setOrder('newest');
     else requestAnimationFrame(() => listRef.current?.scrollToEnd({ animated: true }));

@@ -9,9 +9,38 @@ import { ThreadList } from '@/community/components/ThreadList';
 import { ThreadSearchField } from '@/community/components/ThreadSearchField';
 import { openThreadForm } from '@/community/openThreadForm';
 import { categoriesQuery, groupsQuery } from '@/community/queries';
-import { Button, SectionHeader, SegmentedControl, spacing, TabScreen } from '@/ui';
+import {
+  Button,
+  IconButton,
+  SectionHeader,
+  SegmentedControl,
+  spacing,
+  TabScreen,
+  useIsCompactWidth,
+} from '@/ui';
 
 const SEGMENTS = ['groups', 'forum'] as const;
+
+function NewThreadButton() {
+  const { t } = useTranslation('community', { keyPrefix: 'forum' });
+  const openForm = () => openThreadForm(null);
+  return useIsCompactWidth() ? (
+    <IconButton
+      icon="square-edit-outline"
+      color="accent"
+      label={t('newThread')}
+      onPress={openForm}
+    />
+  ) : (
+    <Button
+      label={t('new')}
+      aria-label={t('newThread')}
+      icon="square-edit-outline"
+      size="small"
+      onPress={openForm}
+    />
+  );
+}
 
 export function CommunityScreen() {
   const { t } = useTranslation('community');
@@ -26,17 +55,7 @@ export function CommunityScreen() {
       title={t('title')}
       isScrollable={!isForum}
       onRefresh={groups.refetch}
-      trailing={
-        isForum && (
-          <Button
-            label={t('forum.new')}
-            aria-label={t('forum.newThread')}
-            icon="plus"
-            size="small"
-            onPress={() => openThreadForm(null)}
-          />
-        )
-      }
+      trailing={isForum && <NewThreadButton />}
       header={
         <>
           <SegmentedControl

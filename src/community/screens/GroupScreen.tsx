@@ -29,6 +29,11 @@ function GroupFeed({ group }: { group: Group }) {
   const pendingRows = usePendingPostRows(parent);
   const { isLive } = useEventStream(`/groups/${group.id}/stream`, () => refetchPosts(parent));
 
+  function scrollToNewPost() {
+    // FlashList shifts its offset when it renders the prepended row, so scroll on the next frame.
+    requestAnimationFrame(() => listRef.current?.scrollToTop({ animated: true }));
+  }
+
   return (
     <StackScreen
       title={group.name}
@@ -46,7 +51,7 @@ function GroupFeed({ group }: { group: Group }) {
             parent={parent}
             parentName={group.name}
             membershipEntryId={membership.entryId}
-            onQueued={() => listRef.current?.scrollToTop({ animated: true })}
+            onQueued={scrollToNewPost}
           />
         )
       }

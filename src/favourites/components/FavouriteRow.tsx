@@ -15,7 +15,7 @@ import { WarningCountTag } from '@/places/components/tags';
 import { TypeBadge } from '@/places/components/TypeBadge';
 import { getFactLabel } from '@/places/facts';
 import { EntryStatus } from '@/sync/components/EntryStatus';
-import { ListRow, RatingSummary, spacing, Text } from '@/ui';
+import { ListRow, RatingSummary, spacing, Text, useIsCompactWidth } from '@/ui';
 
 interface FavouriteRowProps {
   favourite: Favourite;
@@ -24,11 +24,12 @@ interface FavouriteRowProps {
 
 /** The heart takes the width that PlaceRow gives to the distance, so here it has its own line. */
 export function FavouriteRow({ favourite: { place, unsentEntry }, origin }: FavouriteRowProps) {
+  const isCompactWidth = useIsCompactWidth();
   return (
     <ListRow
       title={place.name}
       subtitle={joinDetails([getFactLabel(place.type), place.countryName])}
-      leading={<TypeBadge type={place.type} />}
+      leading={!isCompactWidth && <TypeBadge type={place.type} />}
       trailing={<FavouriteButton place={place} hasUndo />}
       onPress={() => router.push(`/places/${place.id}`)}
     >

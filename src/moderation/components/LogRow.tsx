@@ -9,7 +9,7 @@ import { joinDetails } from '@/i18n/format';
 import { decideOnItem } from '@/moderation/actions';
 import { ItemContent } from '@/moderation/components/ItemContent';
 import { getContextName, getKindLabel } from '@/moderation/items';
-import { Button, IconDisc, type IconName, ListRow, Sheet, spacing, Tag, Text } from '@/ui';
+import { Button, type IconName, ListRow, Sheet, spacing, Tag, Text } from '@/ui';
 
 type LogEntry = Schemas['ModerationLogEntry'];
 
@@ -42,7 +42,7 @@ export function LogRow({ entry }: { entry: LogEntry }) {
   return (
     <>
       <ListRow
-        leading={<IconDisc icon={ACTION_ICONS[action]} />}
+        icon={ACTION_ICONS[action]}
         title={t(`log.actions.${action}`)}
         subtitle={describeSubject(entry)}
         onPress={canRestore ? () => setIsSheetOpen(true) : undefined}

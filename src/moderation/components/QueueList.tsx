@@ -22,7 +22,6 @@ export function QueueList() {
       gap={spacing.md}
       onRefresh={query.refetch}
       ListHeaderComponent={count > 0 ? <SectionHeader title={t('queue.count', { count })} /> : null}
-      ListHeaderComponentStyle={{ paddingBottom: spacing.sm }}
       ListEmptyComponent={
         <ContentState
           status={getContentStatus(query, true)}

@@ -16,7 +16,6 @@ import {
   PagedList,
   SearchField,
   SectionHeader,
-  spacing,
   StackScreen,
 } from '@/ui';
 
@@ -83,7 +82,6 @@ export function CandidatePicker({ place, onSelect }: Props) {
         ListHeaderComponent={
           candidates.length > 0 ? <SectionHeader title={t('merge.choose')} /> : null
         }
-        ListHeaderComponentStyle={{ paddingBottom: spacing.sm }}
         ListEmptyComponent={
           <ContentState
             status={hasSearchText ? searchStatus : getContentStatus(nearbyQuery, true)}

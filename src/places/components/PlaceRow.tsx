@@ -36,8 +36,6 @@ interface PlaceRowProps {
   origin?: Position | null;
   /** Drawn before the row's own warning and pending tags. */
   tags?: ReactNode;
-  /** Drawn outside the pressable area, so it can be a control of its own. */
-  trailing?: ReactNode;
 }
 
 function describeLocation(place: PlaceSummary): string {
@@ -53,57 +51,44 @@ function describeFacts(place: PlaceSummary, depthUnit: DepthUnit): string {
   ]);
 }
 
-export function PlaceRow({
-  place,
-  onPress,
-  details = 'facts',
-  origin,
-  tags,
-  trailing,
-}: PlaceRowProps) {
+export function PlaceRow({ place, onPress, details = 'facts', origin, tags }: PlaceRowProps) {
   const styles = useStyles();
   const depthUnit = useDepthUnit();
   const isCompactWidth = useIsCompactWidth();
-  const hasDistanceColumn = !isCompactWidth && !trailing;
   const facts = details === 'facts' ? describeFacts(place, depthUnit) : '';
   return (
-    <View style={styles.row}>
-      <Touchable onPress={() => onPress()} style={styles.main} pressedStyle={styles.pressed}>
-        {!isCompactWidth && <TypeBadge type={place.type} />}
-        <View style={styles.body}>
-          <View style={styles.summary}>
-            <View style={layoutStyles.fill}>
-              <Text variant="rowTitle" numberOfLines={2}>
-                {place.name}
-              </Text>
-              <Text variant="detail" color="textSecondary">
-                {facts || describeLocation(place)}
-                {place.reviewCount > 0 && (
-                  <>
-                    {' · '}
-                    <RatingSummary average={place.averageRating} reviewCount={place.reviewCount} />
-                  </>
-                )}
-              </Text>
-              {origin && !hasDistanceColumn && (
-                <DistanceAndBearing origin={origin} destination={place} isInline />
+    <Touchable onPress={() => onPress()} style={styles.row} pressedStyle={styles.pressed}>
+      {!isCompactWidth && <TypeBadge type={place.type} />}
+      <View style={styles.body}>
+        <View style={styles.summary}>
+          <View style={layoutStyles.fill}>
+            <Text variant="rowTitle" numberOfLines={2}>
+              {place.name}
+            </Text>
+            <Text variant="detail" color="textSecondary">
+              {facts || describeLocation(place)}
+              {place.reviewCount > 0 && (
+                <>
+                  {' · '}
+                  <RatingSummary average={place.averageRating} reviewCount={place.reviewCount} />
+                </>
               )}
-            </View>
-            {origin && hasDistanceColumn && (
-              <DistanceAndBearing origin={origin} destination={place} />
+            </Text>
+            {origin && isCompactWidth && (
+              <DistanceAndBearing origin={origin} destination={place} isInline />
             )}
           </View>
-          {(tags || place.warningCount > 0 || place.isPending) && (
-            <View style={styles.tags}>
-              {tags}
-              <WarningCountTag count={place.warningCount} />
-              {place.isPending && <PendingPlaceTag />}
-            </View>
-          )}
+          {origin && !isCompactWidth && <DistanceAndBearing origin={origin} destination={place} />}
         </View>
-      </Touchable>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
-    </View>
+        {(tags || place.warningCount > 0 || place.isPending) && (
+          <View style={styles.tags}>
+            {tags}
+            <WarningCountTag count={place.warningCount} />
+            {place.isPending && <PendingPlaceTag />}
+          </View>
+        )}
+      </View>
+    </Touchable>
   );
 }
 
@@ -132,9 +117,7 @@ const distanceStyles = StyleSheet.create({
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  main: {
-    flex: 1,
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -145,5 +128,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   body: { flex: 1, gap: spacing.xs },
   summary: { flexDirection: 'row', gap: spacing.sm },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  trailing: { marginLeft: -spacing.md, paddingRight: spacing.xs },
 }));

@@ -8,7 +8,15 @@ import { i18n } from '@/i18n';
 import { reportWrite, type ReportTarget } from '@/reports/writes';
 import { submitWrite } from '@/sync/actions';
 import { showWriteOutcome } from '@/sync/feedback';
-import { Banner, Button, ChoiceField, countCharacters, MultilineField, Sheet } from '@/ui';
+import {
+  Banner,
+  Button,
+  ChoiceField,
+  countCharacters,
+  MultilineField,
+  Sheet,
+  useIsCompactHeight,
+} from '@/ui';
 
 const REASONS = ['incorrect', 'duplicate', 'abusive', 'spam', 'privacy', 'other'] as const;
 const MAX_DETAILS_LENGTH = 500;
@@ -30,6 +38,8 @@ export function ReportSheet({ targetType, targetId, isOpen, onClose }: Props): R
   const { t } = useTranslation('reports');
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { details: '' } });
   const { errors, isSubmitting } = form.formState;
+  // In a short window the field's own error is scrolled out of view.
+  const footerError = useIsCompactHeight() ? (errors.root ?? errors.reason) : errors.root;
 
   const submitReport = form.handleSubmit(async ({ reason, details }) => {
     const text = [t(`reasons.${reason}`), details].filter(Boolean).join(': ');
@@ -48,7 +58,7 @@ export function ReportSheet({ targetType, targetId, isOpen, onClose }: Props): R
       message={t('report.message')}
       footer={
         <>
-          {errors.root?.message ? <Banner tone="danger" message={errors.root.message} /> : null}
+          {footerError?.message ? <Banner tone="danger" message={footerError.message} /> : null}
           <Button label={t('report.submit')} onPress={submitReport} isLoading={isSubmitting} />
         </>
       }

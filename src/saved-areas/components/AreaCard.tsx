@@ -8,7 +8,7 @@ import { deleteArea, refreshArea } from '@/saved-areas/actions';
 import { AreaStatus } from '@/saved-areas/components/AreaStatus';
 import { AreaSummary } from '@/saved-areas/components/AreaSummary';
 import type { SavedArea } from '@/saved-areas/store';
-import { Button, Card, IconButton, layoutStyles, showToast } from '@/ui';
+import { Button, Card, IconButton, showToast } from '@/ui';
 
 export function AreaCard({ area }: { area: SavedArea }) {
   const { t } = useTranslation(['savedAreas', 'common']);
@@ -45,21 +45,22 @@ export function AreaCard({ area }: { area: SavedArea }) {
           label={t('showOnMap')}
           onPress={showOnMap}
         />
-        <View style={layoutStyles.fill} />
-        <IconButton
-          icon="refresh"
-          color="accent"
-          label={t('refresh')}
-          isDisabled={area.requestedAt !== null || isDeleting}
-          onPress={() => refreshArea(area)}
-        />
-        <IconButton
-          icon="trash-can-outline"
-          color="textSecondary"
-          label={t('delete.label', { name: area.name })}
-          isDisabled={isDeleting}
-          onPress={confirmDeletion}
-        />
+        <View style={styles.iconButtons}>
+          <IconButton
+            icon="refresh"
+            color="accent"
+            label={t('refresh')}
+            isDisabled={area.requestedAt !== null || isDeleting}
+            onPress={() => refreshArea(area)}
+          />
+          <IconButton
+            icon="trash-can-outline"
+            color="textSecondary"
+            label={t('delete.label', { name: area.name })}
+            isDisabled={isDeleting}
+            onPress={confirmDeletion}
+          />
+        </View>
       </View>
     </Card>
   );
@@ -67,4 +68,5 @@ export function AreaCard({ area }: { area: SavedArea }) {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  iconButtons: { flexDirection: 'row', marginLeft: 'auto' },
 });

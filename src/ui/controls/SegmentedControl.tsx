@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Touchable } from '@/ui/controls/Touchable';
 import { Text } from '@/ui/display/Text';
 import { playSelectionHaptic } from '@/ui/haptics';
+import { useIsCompactWidth } from '@/ui/theme/compactLayout';
 import { createThemedStyles } from '@/ui/theme/ThemeProvider';
 import { radii, sizes, spacing } from '@/ui/theme/tokens';
 import { MAX_HEADER_FONT_SCALE } from '@/ui/theme/typography';
@@ -25,6 +26,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isCompactWidth = useIsCompactWidth();
 
   function selectValue(selectedValue: Value) {
     playSelectionHaptic();
@@ -42,7 +44,7 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.accessibilityLabel ?? option.label}
             aria-selected={isSelected}
             onPress={() => selectValue(option.value)}
-            style={styles.segment}
+            style={[styles.segment, isCompactWidth ? styles.contentWidth : styles.equalWidth]}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <Text
@@ -68,7 +70,9 @@ const useStyles = createThemedStyles(({ colors, shadows, scheme }) => ({
     borderRadius: radii.card,
     backgroundColor: scheme === 'light' ? colors.border : colors.fill,
   },
-  segment: { flex: 1, minHeight: sizes.touchTarget, padding: THUMB_INSET },
+  equalWidth: { flex: 1 },
+  contentWidth: { flexGrow: 1, flexShrink: 1 },
+  segment: { minHeight: sizes.touchTarget, padding: THUMB_INSET },
   thumb: {
     flexGrow: 1,
     alignItems: 'center',

@@ -92,6 +92,8 @@ function MountedSheet({
         {trailing}
       </View>
       <ScrollView
+        // The content may hold no control, so a keyboard needs the view itself to scroll it.
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         style={styles.scroll}
         contentContainerStyle={styles.content}

@@ -93,7 +93,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   side: { flexDirection: 'row', alignItems: 'center', minWidth: sizes.touchTarget + spacing.xs },
   wideSide: { minWidth: 80 },
   trailing: { justifyContent: 'flex-end', paddingRight: spacing.xs },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: 6 },
   title: { fontSize: 17 },
   pinned: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 }));

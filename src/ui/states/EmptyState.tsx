@@ -70,7 +70,7 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', justifyContent: 'center' },
-  full: { flexGrow: 1, gap: spacing.md, paddingVertical: spacing.sm },
+  full: { flexGrow: 1, gap: spacing.lg, paddingVertical: spacing.xs },
   illustrated: { gap: 20, paddingHorizontal: spacing.lg, paddingVertical: 48 },
   compact: { gap: spacing.md, paddingVertical: spacing.md },
   text: { gap: 6, maxWidth: 320 },
