@@ -30,6 +30,14 @@ test('a fresh install centres on the first fix and not on later ones', async () 
   expect(getLastMapMessage('boat')?.boat?.lat).toBe(38.71);
 });
 
+test('opening Nearby before the first move is reported still goes to the boat', async () => {
+  await renderMap();
+
+  await pressButton(/^Nearby/);
+
+  expect(getLastMapMessage('camera')?.target).toEqual(BOAT_TARGET);
+});
+
 test('a late first fix does not move a map that the user has panned', async () => {
   await renderWithoutFix();
   await panMapTo(BEQUIA);

@@ -135,6 +135,17 @@ test('a stored place that the server fails to refresh shows its age', async () =
   expect(await screen.findByText(/could not be updated.*stored just now/)).toBeOnTheScreen();
 });
 
+test('offline, the shelter comes from the index when the stored place is older', async () => {
+  await renderApp('/settings');
+  await storePlaceIndex();
+  queryClient.setQueryData(getPlaceQueryKey('1'), { ...places[0], shelterFrom: ['N'] });
+  goOffline();
+
+  act(() => router.push('/places/1'));
+
+  expect(await screen.findByText(/^Shelter from SE to NW/)).toBeOnTheScreen();
+});
+
 test('offline, a place never opened shows its warning count and what is not stored', async () => {
   await renderApp('/settings');
   await storePlaceIndex();

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { parseBounds } from '@/map/camera';
+import { BOAT_ZOOM, isDefaultCamera, parseBounds } from '@/map/camera';
 import { CenterMarker } from '@/map/components/CenterMarker';
 import { FloatingCard } from '@/map/components/FloatingCard';
 import { LocationNotice } from '@/map/components/LocationNotice';
@@ -20,7 +20,7 @@ import { useMapLayout } from '@/map/hooks/useMapLayout';
 import { type Selection, useMapSelection } from '@/map/hooks/useMapSelection';
 import { useRouteParameter } from '@/map/hooks/useRouteParameter';
 import { openAddPlace } from '@/map/navigation';
-import { useMapStyle } from '@/map/store';
+import { getLastCamera, useMapStyle } from '@/map/store';
 import { NearbySheet } from '@/nearby/components/NearbySheet';
 import { getNearbyOrigin } from '@/nearby/origin';
 import { boatState } from '@/places/boat/store';
@@ -52,9 +52,10 @@ export function MapScreen() {
   /** Also moves the map, so that the list's origin stays in the uncovered area. */
   function changeNearbyExpansion(isExpanded: boolean): void {
     setIsNearbyExpanded(isExpanded);
-    // Before the first viewport, a move would replace the pending one to the boat.
-    if (!area.bounds) return;
-    showPosition(isExpanded ? getNearbyOrigin(boatState.position, area).position : area.center);
+    const boat = boatState.position;
+    // The first move to the boat is not reported yet, so it is repeated for the new insets.
+    if (boat && isDefaultCamera(getLastCamera())) return showPosition(boat, BOAT_ZOOM);
+    if (area.bounds) showPosition(isExpanded ? getNearbyOrigin(boat, area).position : area.center);
   }
 
   function dismissPanel(): void {

@@ -13,6 +13,7 @@ import {
   MissingFactsBanner,
 } from '@/place-detail/components/FactCards';
 import { StatusNotices } from '@/place-detail/components/StatusNotices';
+import { useShelterPlace } from '@/place-detail/hooks/useShelterPlace';
 import { detailStyles } from '@/place-detail/layout';
 import type { LoadedPlaceView } from '@/place-detail/types';
 import { TidePanel } from '@/tides/components/TidePanel';
@@ -30,6 +31,7 @@ interface PlaceSectionsProps {
 export function PlaceSections({ view, photos, onRetry }: PlaceSectionsProps) {
   const { place } = view;
   const detail = view.status === 'data' ? view.place : undefined;
+  const shelterPlace = useShelterPlace(place);
   const openEditForm = () => openAsMember(`/places/${place.id}/edit`);
   return (
     <View style={[detailStyles.column, { paddingVertical: spacing.md }]}>
@@ -39,7 +41,7 @@ export function PlaceSections({ view, photos, onRetry }: PlaceSectionsProps) {
       <DepthAndSeabed place={place} />
       {detail && <MissingFactsBanner place={detail} />}
       <ContactCard phone={detail?.phone} vhfChannel={place.vhfChannel} />
-      <ShelterCard place={place} onEditShelter={openEditForm} />
+      <ShelterCard place={shelterPlace} onEditShelter={openEditForm} />
       <FacilitiesCard place={place} />
       {detail && <DescriptionCard description={detail.description} />}
       {!place.isPending && <WeatherPanel placeId={place.id} />}
