@@ -54,6 +54,20 @@ test('news posted in Balearics tops the feed of another member within 5 s', asyn
   expect((await getMessagesFromTop(readerApp.page))[0]).toContain('The fuel dock is open again');
 });
 
+test('a reader at the top of a feed sees each new post', async ({ app, page }) => {
+  const groupId = await getGroupId('Sicily & Malta');
+  const author = await createGroupMember(groupId);
+  for (let index = 0; index < 8; index += 1) await createGroupPost(author, groupId, 'Older news');
+  await app.open(`/groups/${groupId}`);
+  await expect(page.getByText('Live', { exact: true })).toBeVisible();
+
+  for (const text of ['First update', 'Second update', 'Third update']) {
+    await createGroupPost(author, groupId, text);
+    await expect(page.getByText(text)).toBeInViewport();
+    await expect(page.getByText('1 member')).toBeInViewport({ ratio: 1 });
+  }
+});
+
 test('a feed catches up on what was posted while the phone was offline', async ({ app, page }) => {
   const groupId = await getGroupId('Croatia');
   const author = await createGroupMember(groupId);

@@ -110,13 +110,14 @@ function MountedSheet({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   sheet: {
     width: '100%',
     maxWidth: sizes.maxContentWidth,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
   },
   grabber: {
     alignSelf: 'center',
