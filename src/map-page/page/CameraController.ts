@@ -24,6 +24,7 @@ const MARKER_PADDING: Insets = { top: 64, right: 36, bottom: 36, left: 36 };
 /** Moves the map, within the part of it that the app's floating views leave uncovered. */
 export class CameraController {
   private insets: Insets = { top: 0, right: 0, bottom: 0, left: 0 };
+  private isMoving = false;
   private isZooming = false;
   private isMovingToTarget = false;
   private deferredAction: (() => void) | null = null;
@@ -32,6 +33,7 @@ export class CameraController {
     private readonly map: LeafletMap,
     private appearance: Appearance,
   ) {
+    map.on('movestart', () => (this.isMoving = true));
     map.on('zoomanim', () => (this.isZooming = true));
     map.on('moveend', () => this.handleMoveEnd());
     this.updateMaxZoom();
@@ -74,7 +76,7 @@ export class CameraController {
       this.deferredAction ??= () => this.reveal(position);
     } else if (this.map.getBounds().contains(toLatLng(position))) {
       const [paddingTopLeft, paddingBottomRight] = this.getPadding();
-      // In a low strip of map, the pin above the position needs the room more than the margin below.
+      // If the uncovered area is too low for both paddings, the bottom one shrinks.
       const excess = Math.max(
         0,
         paddingTopLeft.y + paddingBottomRight.y - this.map.getSize().y + 1,
@@ -97,6 +99,7 @@ export class CameraController {
   }
 
   private handleMoveEnd(): void {
+    this.isMoving = false;
     this.isZooming = false;
     this.isMovingToTarget = false;
     this.reportViewport();
@@ -112,6 +115,8 @@ export class CameraController {
     const zoom = Math.max(this.map.getMinZoom(), Math.min(requestedZoom, this.map.getMaxZoom()));
     const shift = point(right - left, bottom - top).divideBy(2);
     const center = this.map.unproject(this.map.project(toLatLng(position), zoom).add(shift), zoom);
+    // An interrupted pan fires `moveend`, which must not count as the end of this move.
+    if (this.isMoving) this.map.stop();
     this.isMovingToTarget = true;
     this.map.setView(center, zoom);
   }
