@@ -1,4 +1,4 @@
-// `server/roadstead/places/parsing.py` is this module's twin, and has the same error codes.
+// Must give the same results and error codes as `server/roadstead/places/parsing.py`.
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 
 export type ParsedText = { value: string | null; errorCode?: string };

@@ -6,6 +6,7 @@ import { i18n } from '@/i18n';
 import { isCovered } from '@/place-form/coverage';
 import { parsePhone, parseVhfChannel } from '@/place-form/parsing';
 import { isFieldChanged, type PlaceFormValues, readDepth } from '@/place-form/values';
+import { countCharacters } from '@/ui';
 
 export const MAX_NAME_LENGTH = 80;
 export const MAX_DESCRIPTION_LENGTH = 4000;
@@ -51,7 +52,7 @@ function checkText({ name, description }: PlaceFormValues): FieldErrors {
       !nameSchema.safeParse(name).success &&
       i18n.t('placeForm:errors.name', { min: MIN_NAME_LENGTH, max: MAX_NAME_LENGTH }),
     description:
-      description.length > MAX_DESCRIPTION_LENGTH &&
+      countCharacters(description) > MAX_DESCRIPTION_LENGTH &&
       i18n.t('placeForm:errors.description', { limit: MAX_DESCRIPTION_LENGTH }),
   };
 }

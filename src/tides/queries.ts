@@ -5,7 +5,7 @@ import { api, unwrap } from '@/api/client';
 
 export const TIDES_STALE_TIME_MS = 3 * millisecondsInHour;
 
-export function fetchTides(placeId: string) {
+function fetchTides(placeId: string) {
   return unwrap(api.GET('/places/{place_id}/tides', { params: { path: { place_id: placeId } } }));
 }
 

@@ -3,12 +3,12 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { sentRequests } from '../support/network';
 import { advanceTime } from '../support/render';
 
-export async function press(name: string, role = 'button'): Promise<void> {
+export async function pressControl(name: string, role = 'button'): Promise<void> {
   fireEvent.press(await screen.findByRole(role, { name }));
   await advanceTime(0);
 }
 
-export async function fill(label: string, text: string): Promise<void> {
+export async function fillField(label: string, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await advanceTime(0);
 }

@@ -8,7 +8,7 @@ import { places } from '../../dev/memory-server/placeFixtures';
 import { goOffline, goOnline, overrideRoute } from '../support/network';
 import { storePlaceIndex } from '../support/places';
 import { renderApp } from '../support/render';
-import { fill, getSentBodies, press } from './actions';
+import { fillField, getSentBodies, pressControl } from './actions';
 
 const openForm = (query = 'lat=38.72&lon=20.76') =>
   renderApp(`/places/new?${query}`, { user: MEMBER });
@@ -19,24 +19,24 @@ const rejectAsDuplicate = () =>
   );
 
 async function saveNamedPlace(): Promise<void> {
-  await press('Next');
-  await fill('Name', 'Kapali Cove');
-  await press('Save');
+  await pressControl('Next');
+  await fillField('Name', 'Kapali Cove');
+  await pressControl('Save');
 }
 
 test('the three steps save every field and open the place', async () => {
   await openForm();
-  await press('Marina', 'radio');
-  await press('Next');
-  await fill('Name', 'Kapali Marina');
-  await fill('Minimum depth', '2,5');
-  await press('North', 'checkbox');
-  await press('Next');
-  await press('Water', 'checkbox');
-  await fill('Phone', '26450 51000');
-  await fill('VHF channel', 'Ch. 09');
+  await pressControl('Marina', 'radio');
+  await pressControl('Next');
+  await fillField('Name', 'Kapali Marina');
+  await fillField('Minimum depth', '2,5');
+  await pressControl('North', 'checkbox');
+  await pressControl('Next');
+  await pressControl('Water', 'checkbox');
+  await fillField('Phone', '26450 51000');
+  await fillField('VHF channel', 'Ch. 09');
 
-  await press('Save place');
+  await pressControl('Save place');
 
   await waitFor(() => expect(screen).toHavePathname('/places/1001'));
   expect(getSentBodies('POST')).toMatchObject([
@@ -56,9 +56,9 @@ test('the three steps save every field and open the place', async () => {
 
 test('a missing name stops the form at its step', async () => {
   await openForm();
-  await press('Next');
+  await pressControl('Next');
 
-  await press('Next');
+  await pressControl('Next');
 
   expect(await screen.findByText('Enter a name of 2 to 80 characters.')).toBeOnTheScreen();
 });
@@ -67,7 +67,7 @@ test('pasted coordinates outside coverage block the form, even offline', async (
   goOffline();
   await openForm();
 
-  await fill('Position', '54.5, 4.0');
+  await fillField('Position', '54.5, 4.0');
 
   expect(screen.getByText('Outside covered waters')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
@@ -78,7 +78,7 @@ test('the stored index gives the duplicate warning offline', async () => {
   await storePlaceIndex();
   await act(async () => goOffline());
 
-  await fill('Position', '38.6724, 20.7903');
+  await fillField('Position', '38.6724, 20.7903');
 
   expect(screen.getByText('Abelike Bay is about 100 m from your pin.')).toBeOnTheScreen();
 });
@@ -90,7 +90,7 @@ test('"Add anyway" resends a place that the server took for a duplicate', async 
   await screen.findByText('There is already an anchorage here');
   restoreRoute();
 
-  await press('Add anyway');
+  await pressControl('Add anyway');
 
   await waitFor(() => expect(screen).toHavePathname('/places/1001'));
   expect(getSentBodies('POST')[1]).toMatchObject({ name: 'Kapali Cove', allowDuplicate: true });
@@ -111,24 +111,24 @@ test('the shelter estimate is used only when the member accepts it', async () =>
     Response.json({ countryCode: 'GR', estimatedShelterFrom: ['S', 'W'], duplicate: null }),
   );
   await openForm();
-  await press('Next');
+  await pressControl('Next');
   expect(await screen.findByRole('checkbox', { name: 'South' })).not.toBeChecked();
 
-  await press('Use this estimate');
+  await pressControl('Use this estimate');
 
   expect(screen.getByRole('checkbox', { name: 'South' })).toBeChecked();
 });
 
 test('a draft returns after a restart', async () => {
   const { unmount } = await openForm();
-  await press('Next');
-  await fill('Name', 'Kapali Cove');
+  await pressControl('Next');
+  await fillField('Name', 'Kapali Cove');
   unmount();
 
   await openForm('lat=39&lon=20');
 
   expect(await screen.findByText('This is the draft you left earlier.')).toBeOnTheScreen();
-  await press('Next');
+  await pressControl('Next');
   expect(await screen.findByDisplayValue('Kapali Cove')).toBeOnTheScreen();
 });
 
@@ -144,7 +144,7 @@ test('a queued place that proves to be a duplicate can resolve to the existing o
   unmount();
   await openForm(`entryId=${entryId}`);
 
-  await press('Open the existing place');
+  await pressControl('Open the existing place');
 
   expect(screen).toHavePathname('/places/1');
   expect(queueState).toMatchObject({ entries: [], serverIds: { [entryId]: '1' } });

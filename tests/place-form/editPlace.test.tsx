@@ -5,7 +5,7 @@ import { createErrorResponse } from '../../dev/memory-server/errors';
 import { places } from '../../dev/memory-server/placeFixtures';
 import { overrideRoute } from '../support/network';
 import { renderApp } from '../support/render';
-import { fill, getSentBodies, press } from './actions';
+import { fillField, getSentBodies, pressControl } from './actions';
 
 const openForm = () => renderApp('/places/1/edit', { user: MEMBER });
 
@@ -21,32 +21,32 @@ async function saveConflictingEdit(): Promise<void> {
     createErrorResponse(409, 'edit_conflict', { details }),
   );
   await openForm();
-  await fill('Name', 'Ambelakia');
-  await fill('Minimum depth', '4');
-  await press('Save changes');
+  await fillField('Name', 'Ambelakia');
+  await fillField('Minimum depth', '4');
+  await pressControl('Save changes');
   await screen.findByText('2 m');
   restoreRoute();
 }
 
 test('an edit sends only the changed field and its base version', async () => {
   await openForm();
-  await press('Services', 'tab');
-  await fill('VHF channel', '12');
+  await pressControl('Services', 'tab');
+  await fillField('VHF channel', '12');
 
-  await press('Save changes');
+  await pressControl('Save changes');
 
   await expectLastEdit({ vhfChannel: '12', baseVersion: 2 });
 });
 
 test('a draft does not undo what someone else has changed since', async () => {
   const { unmount } = await openForm();
-  await fill('Name', 'Ambelakia');
+  await fillField('Name', 'Ambelakia');
   unmount();
   Object.assign(places[0], { depthMinM: 2, version: 3 });
   await openForm();
   await screen.findByDisplayValue('Ambelakia');
 
-  await press('Save changes');
+  await pressControl('Save changes');
 
   await expectLastEdit({ name: 'Ambelakia', baseVersion: 2 });
 });
@@ -54,7 +54,7 @@ test('a draft does not undo what someone else has changed since', async () => {
 test('"Save mine" resends a conflicting edit on the current version', async () => {
   await saveConflictingEdit();
 
-  await press('Save mine');
+  await pressControl('Save mine');
 
   await expectLastEdit({ name: 'Ambelakia', depthMinM: 4, baseVersion: 3 });
 });
@@ -62,7 +62,7 @@ test('"Save mine" resends a conflicting edit on the current version', async () =
 test('"Keep theirs" resends only the other changes', async () => {
   await saveConflictingEdit();
 
-  await press('Keep theirs');
+  await pressControl('Keep theirs');
 
   await expectLastEdit({ name: 'Ambelakia', baseVersion: 3 });
 });

@@ -20,7 +20,7 @@ const ALL_NAMES = ['Abelike Bay', 'Clifton Harbour', 'Port Atheni', 'Vathi Marin
 
 let stopPlaceIndex: () => void;
 
-function restart(): void {
+function restartIndex(): void {
   stopPlaceIndex();
   sentRequests.length = 0;
   stopPlaceIndex = startPlaceIndex();
@@ -47,7 +47,7 @@ test('a cold start with no signal has every place', async () => {
   await syncPlaceIndex();
   goOffline();
 
-  restart();
+  restartIndex();
 
   await waitFor(() => expect(getNames()).toEqual(ALL_NAMES));
   expect(isAreaStored(placeIndexState.content)).toBe(true);
@@ -56,7 +56,7 @@ test('a cold start with no signal has every place', async () => {
 test('a changed place downloads only its cell', async () => {
   await syncPlaceIndex();
   places[0].name = 'Ambelakia';
-  restart();
+  restartIndex();
 
   await syncPlaceIndex();
 
@@ -102,7 +102,7 @@ test('the bbox query gives pins while the index is still downloading', async () 
 
 test('a stored area needs no bbox query', async () => {
   await syncPlaceIndex();
-  restart();
+  restartIndex();
 
   setPlaceViewport(GRENADINES);
   await syncPlaceIndex();
@@ -116,7 +116,7 @@ test('an interrupted download resumes with the missing cells', async () => {
   );
   await syncPlaceIndex();
   restoreRoute();
-  restart();
+  restartIndex();
 
   await syncPlaceIndex();
 
@@ -137,7 +137,7 @@ test('a corrupt file is downloaded again', async () => {
   await syncPlaceIndex();
   const [file] = await fakeAdapters.fileStore.list('place-index/blocks');
   await fakeAdapters.fileStore.write(file.path, '{"version":1,"value":{}}');
-  restart();
+  restartIndex();
 
   await syncPlaceIndex();
 
@@ -162,7 +162,7 @@ test('a new generation downloads every cell again', async () => {
   await syncPlaceIndex();
   const manifest = { ...encodeManifest(places), generation: 'restored' };
   overrideRoute('GET /place-index/manifest', () => Response.json(manifest));
-  restart();
+  restartIndex();
 
   await syncPlaceIndex();
 

@@ -16,12 +16,13 @@ const NOW = Date.parse('2027-01-10T17:42:00+02:00');
 const WESTERLY: CompassPoint[] = ['SW', 'W', 'NW'];
 const PLACE: ShelterPlace = { id: '1', shelterFrom: WESTERLY, estimatedShelterFrom: [] };
 
-function assess(options: ForecastOptions = {}, place: Partial<ShelterPlace> = {}) {
+function assessShelter(options: ForecastOptions = {}, place: Partial<ShelterPlace> = {}) {
   const forecast = createForecast({ now: NOW, ...options });
   return assessOvernightShelter({ ...PLACE, ...place }, forecast, NOW);
 }
 
-const getLabel = (...args: Parameters<typeof assess>) => formatVerdict(assess(...args), false);
+const getLabel = (...args: Parameters<typeof assessShelter>) =>
+  formatVerdict(assessShelter(...args), false);
 
 const atStep = (stepIndex: number, values: object): ForecastOptions => ({
   values: (index) => (index === stepIndex ? values : {}),
@@ -88,11 +89,11 @@ test.each([
   [{ waveDeg: null }, 'No wave direction forecast'],
   [{}, null],
 ])('the result names what it could not consider: %j', (values, expectedText) => {
-  expect(formatMissingVariables(assess(atStep(2, values)).wind!)).toBe(expectedText);
+  expect(formatMissingVariables(assessShelter(atStep(2, values)).wind!)).toBe(expectedText);
 });
 
 test('the summary gives the wind, the gusts, the model and its age', () => {
-  expect(formatOvernightWind(assess().wind!, NOW)).toBe(
+  expect(formatOvernightWind(assessShelter().wind!, NOW)).toBe(
     'Until 08:00: NW 14 kn, gusts 21. GFS, 5 h old.',
   );
 });
@@ -106,7 +107,7 @@ test.each<[CompassPoint[], string]>([
 });
 
 test('Tonight orders by prohibition, then shelter, then distance', () => {
-  const [sheltered, open] = [assess(), assess({ values: { windDeg: 90 } })];
+  const [sheltered, open] = [assessShelter(), assessShelter({ values: { windDeg: 90 } })];
   const expectedOrder = [
     { shelter: sheltered, hasProhibition: false, distanceMeters: 3000 },
     { shelter: sheltered, hasProhibition: false, distanceMeters: 4000 },

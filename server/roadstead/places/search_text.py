@@ -1,4 +1,4 @@
-"""Name normalisation for search. `src/places/search/normalizeSearchText.ts` is its twin."""
+"""Name normalisation for search. Must match `src/places/search/normalizeSearchText.ts`."""
 
 import re
 

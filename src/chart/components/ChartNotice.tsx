@@ -6,7 +6,7 @@ import { useIsOnline } from '@/api/connectivity';
 import type { TileStatus } from '@/chart/tiles/TileFeed';
 import { createThemedStyles, Icon, radii, spacing, Text } from '@/ui';
 
-export const LOADING_NOTICE_DELAY_MS = 1_500;
+const LOADING_NOTICE_DELAY_MS = 1_500;
 
 const ICONS = {
   notStored: 'cloud-off-outline',

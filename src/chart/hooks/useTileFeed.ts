@@ -4,7 +4,7 @@ import { useIsOnline } from '@/api/connectivity';
 import { TileFeed, type TileStatus } from '@/chart/tiles/TileFeed';
 import type { AppMessage } from '@/map-page/protocol';
 
-export const TILE_RETRY_INTERVAL_MS = 4_000;
+const TILE_RETRY_INTERVAL_MS = 4_000;
 
 export function useTileFeed(sendToPage: (message: AppMessage) => void) {
   const isOnline = useIsOnline();

@@ -8,7 +8,7 @@ import { createSerialQueue } from '@/storage/serialQueue';
 import { serializeValue } from '@/storage/storedValue';
 
 export const MAX_CACHE_BYTES = 50 * 1024 * 1024;
-export const MAX_CACHE_TILE_COUNT = 2000;
+const MAX_CACHE_TILE_COUNT = 2000;
 
 const INDEX_PATH = `${TILE_DIRECTORY}/cache-index.json`;
 

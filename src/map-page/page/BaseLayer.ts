@@ -24,7 +24,7 @@ function listDecodedTiles({ chart, sea, land, imagery }: TileContents): unknown[
   return [chart, sea, land, ...imagery.map(({ image }) => image)].map((tile) => tile?.content);
 }
 
-/** Draws the chart or the satellite style from the best tiles at hand, and requests the rest. */
+/** Draws the chart or the satellite style from the best loaded tiles, and requests the rest. */
 export class BaseLayer extends GridLayer {
   private readonly cache = new TileCache();
   private readonly canvases = new Map<HTMLElement, CanvasState>();

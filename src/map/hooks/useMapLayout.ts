@@ -9,7 +9,7 @@ export type BottomPanel = 'card' | 'collapsedNearby' | 'expandedNearby';
 const CONTROLS_HEIGHT = 3 * (sizes.mapControl + spacing.md) + spacing.md;
 const CONTROLS_WIDTH = sizes.mapControl + spacing.sm;
 const NEARBY_HEIGHT_FRACTION = 0.64;
-/** With large text, the list needs the room more than the map does. */
+/** Used with large text, so that at least one row is visible. */
 const COMPACT_NEARBY_HEIGHT_FRACTION = 0.77;
 const NEARBY_MAX_HEIGHT = 560;
 

@@ -16,11 +16,11 @@ export function NearbyHeader({ nearby, isExpanded, onPress }: NearbyHeaderProps)
   const { t } = useTranslation('nearby');
   const { origin, places, isBeyondRadius, status } = nearby;
   const closestPlace = places.at(0);
-  const peekText = closestPlace
-    ? t('peek.closest', {
+  const collapsedText = closestPlace
+    ? t('collapsed.closest', {
         distance: formatDistance(getDistanceMeters(origin.position, closestPlace)),
       })
-    : t(`peek.${status}`);
+    : t(`collapsed.${status}`);
 
   return (
     <Touchable aria-expanded={isExpanded} onPress={onPress}>
@@ -36,7 +36,7 @@ export function NearbyHeader({ nearby, isExpanded, onPress }: NearbyHeaderProps)
           closestPlace && !isBeyondRadius && <SunsetLabel place={closestPlace} />
         ) : (
           <Text variant="detail" color="textSecondary" isTabular>
-            {peekText}
+            {collapsedText}
           </Text>
         )}
         <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} size={22} color="textSecondary" />

@@ -110,6 +110,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
     marginTop: -spacing.xs,
+    paddingVertical: spacing.sm,
   },
   shrinkable: { flexShrink: 1 },
 }));

@@ -77,7 +77,7 @@ export function EditPlaceForm({ place, entryId, initialStep }: EditPlaceFormProp
     );
     storePlace(currentPlace);
     state.clearFailure();
-    void state.submit(sendChanges);
+    void state.submitForm(sendChanges);
   }
 
   return (
@@ -96,7 +96,7 @@ export function EditPlaceForm({ place, entryId, initialStep }: EditPlaceFormProp
           />
         }
         submitLabel={t('edit.submit')}
-        onSubmit={() => state.submit(sendChanges)}
+        onSubmit={() => state.submitForm(sendChanges)}
         acceptDuplicate={{
           label: t('duplicate.keepBoth'),
           onPress: () => form.setValue('allowDuplicate', true),

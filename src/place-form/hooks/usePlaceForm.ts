@@ -68,7 +68,7 @@ export function usePlaceForm({ initialValues, initialStep, draftKey, entry }: Op
   }
 
   /** Validates every step, and shows the first one with an error instead of calling `onValid`. */
-  function submit(onValid: (validValues: PlaceFormValues) => Promise<void>): Promise<void> {
+  function submitForm(onValid: (validValues: PlaceFormValues) => Promise<void>): Promise<void> {
     return form.handleSubmit(
       async (validValues) => {
         if (duplicate && !validValues.allowDuplicate) setStep('position');
@@ -106,7 +106,7 @@ export function usePlaceForm({ initialValues, initialStep, draftKey, entry }: Op
     resetPositionChecks,
     discardDraft,
     goToNextStep,
-    submit,
+    submitForm,
     showOutcome,
   };
 }

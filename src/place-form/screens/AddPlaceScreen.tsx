@@ -60,8 +60,8 @@ function AddPlaceForm() {
     step: t(`steps.${step}`),
   });
 
-  function save(): Promise<void> {
-    return state.submit(async (values) => {
+  function savePlace(): Promise<void> {
+    return state.submitForm(async (values) => {
       const payload = {
         fields: toPlaceFields(values, getCheckedCountryCode(values)),
         allowDuplicate: values.allowDuplicate,
@@ -78,7 +78,7 @@ function AddPlaceForm() {
   function acceptDuplicate(): Promise<void> {
     form.setValue('allowDuplicate', true);
     const isFormComplete = readDuplicate(state.failure) !== undefined;
-    return isFormComplete ? save() : state.goToNextStep();
+    return isFormComplete ? savePlace() : state.goToNextStep();
   }
 
   function openExisting(placeId: string): void {
@@ -102,12 +102,12 @@ function AddPlaceForm() {
             variant="plain"
             size="small"
             isDisabled={form.formState.isSubmitting}
-            onPress={save}
+            onPress={savePlace}
           />
         )
       }
       submitLabel={isLastStep ? t('add.submit') : t('common:actions.next')}
-      onSubmit={isLastStep ? save : state.goToNextStep}
+      onSubmit={isLastStep ? savePlace : state.goToNextStep}
       secondaryAction={
         stepIndex > 0
           ? { label: t('common:actions.back'), onPress: () => state.setStep(STEPS[stepIndex - 1]) }

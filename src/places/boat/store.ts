@@ -60,7 +60,7 @@ export function startBoatTracking(): () => void {
   // The user may have changed the permission in the system settings.
   const subscription = AppState.addEventListener('change', (appState) => {
     if (appState === 'active') void checkPermission();
-    // No fix arrives in the background, and an old one must not pass for the current position.
+    // No fix arrives in the background, and an old one must not be shown as the current position.
     if (appState === 'background') void enqueue(async () => stopWithStatus(boatState.status));
   });
   return () => {

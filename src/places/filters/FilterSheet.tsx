@@ -29,17 +29,17 @@ export function FilterSheet({ isOpen, onClose }: FilterSheetProps) {
   const changeFilters = (changes: Partial<PlaceFilters>) =>
     setChangedFilters({ ...filters, ...changes });
 
-  function close() {
+  function closeSheet() {
     setChangedFilters(null);
     onClose();
   }
 
-  function reset() {
+  function clearFilters() {
     resetFilters();
     setChangedFilters(null);
   }
 
-  function apply() {
+  function submitFilters() {
     applyFilters(filters);
     onClose();
   }
@@ -47,7 +47,7 @@ export function FilterSheet({ isOpen, onClose }: FilterSheetProps) {
   return (
     <Sheet
       isOpen={isOpen}
-      onClose={close}
+      onClose={closeSheet}
       isDimmed={false}
       title={t('filters.title')}
       trailing={
@@ -56,10 +56,10 @@ export function FilterSheet({ isOpen, onClose }: FilterSheetProps) {
           variant="plain"
           size="small"
           isDisabled={countActiveFilters(filters) + countActiveFilters(appliedFilters) === 0}
-          onPress={reset}
+          onPress={clearFilters}
         />
       }
-      footer={<ApplyButton filters={filters} onPress={apply} />}
+      footer={<ApplyButton filters={filters} onPress={submitFilters} />}
     >
       <FilterGroup
         label={t('fields.type')}

@@ -20,7 +20,7 @@ export type PlaceView = { refetch(): Promise<unknown> } & (
       hasRefreshFailed: boolean;
       hasPendingEdit: boolean;
     }
-  /** Only the index row is at hand. */
+  /** Only the index row is available. */
   | { status: 'partial'; place: PlaceSummary; reason: MissingReason }
   | { status: MissingReason | 'notFound'; place?: undefined }
 );

@@ -1,4 +1,4 @@
-// The grid of the place index. `server/roadstead/places/index/grid.py` is its twin.
+// The grid of the place index. Must match `server/roadstead/places/index/grid.py`.
 import type { Bounds, Position } from '@/geo';
 
 const CELLS_PER_DEGREE = 4;

@@ -1,4 +1,4 @@
-// `server/roadstead/places/search_text.py` is this module's twin.
+// Must give the same results as `server/roadstead/places/search_text.py`.
 import anyAscii from 'any-ascii';
 
 /** Returns `text` as lower-case ASCII words without apostrophes, separated by one space. */

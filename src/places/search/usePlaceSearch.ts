@@ -41,7 +41,7 @@ export function usePlaceSearch(text: string): PlaceSearch {
   });
 
   const places = useMemo(() => {
-    // The server's rows go last, so that no row moves under the user's finger.
+    // The server's rows go last, so that the rows already shown keep their positions.
     const storedIds = new Set(storedMatches.map((place) => place.id));
     return [...storedMatches, ...(data?.items.filter(({ id }) => !storedIds.has(id)) ?? [])];
   }, [storedMatches, data]);

@@ -1,4 +1,4 @@
-"""The grid of the place index. `src/places/index/grid.ts` is its twin."""
+"""The grid of the place index. Must match `src/places/index/grid.ts`."""
 
 import math
 
