@@ -7,7 +7,7 @@ import { advanceTime, renderApp } from '../support/render';
 
 async function openThreadForm() {
   await renderApp('/threads/new?category=crew', { user: MEMBER });
-  await screen.findByText('Crew & company');
+  await screen.findByLabelText(/^Category/);
 }
 
 function submitThread(title: string) {
