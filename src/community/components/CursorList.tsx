@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '@/api/connectivity';
 import { getContentStatus } from '@/api/queryView';
@@ -21,7 +21,6 @@ interface CursorListProps<Item> {
   empty: ReactNode;
   offlineMessage?: string;
   onRefresh?: () => Promise<unknown>;
-  onScroll?: ScrollViewProps['onScroll'];
 }
 
 /** The pages of `query` with the unsent items at the newest end, or the query's state. */
@@ -35,7 +34,6 @@ export function CursorList<Item extends { id: string }>({
   empty,
   offlineMessage,
   onRefresh = query.refetch,
-  onScroll,
 }: CursorListProps<Item>) {
   const isOnline = useIsOnline();
   const items = query.data?.pages.flatMap((page) => page.items) ?? [];
@@ -81,7 +79,8 @@ export function CursorList<Item extends { id: string }>({
       isFetchNextPageError={query.isFetchNextPageError}
       onLoadMore={query.fetchNextPage}
       onRefresh={onRefresh}
-      onScroll={onScroll}
+      // FlashList would scroll past a prepended row, and so hide the newest item from a reader.
+      maintainVisibleContentPosition={{ disabled: isNewestFirst }}
     />
   );
 }

@@ -13,7 +13,6 @@ import { PostCard } from '@/community/components/PostCard';
 import { PostComposer } from '@/community/components/PostComposer';
 import { UnavailableScreen } from '@/community/components/UnavailableScreen';
 import { getContentStatus } from '@/api/queryView';
-import { useFollowFirstRow } from '@/community/hooks/useFollowFirstRow';
 import { useMembership } from '@/community/hooks/useMembership';
 import { usePendingPostRows } from '@/community/hooks/usePendingPostRows';
 import { createPostsQuery, groupsQuery } from '@/community/queries';
@@ -29,12 +28,6 @@ function GroupFeed({ group }: { group: Group }) {
   const query = useInfiniteQuery(createPostsQuery(parent, 'newest'));
   const pendingRows = usePendingPostRows(parent);
   const { isLive } = useEventStream(`/groups/${group.id}/stream`, () => refetchPosts(parent));
-  const handleScroll = useFollowFirstRow(listRef, query.data?.pages[0]?.items[0]?.id);
-
-  function scrollToNewPost() {
-    // FlashList shifts its offset when it renders the prepended row, so scroll on the next frame.
-    requestAnimationFrame(() => listRef.current?.scrollToTop({ animated: true }));
-  }
 
   return (
     <StackScreen
@@ -53,7 +46,7 @@ function GroupFeed({ group }: { group: Group }) {
             parent={parent}
             parentName={group.name}
             membershipEntryId={membership.entryId}
-            onQueued={scrollToNewPost}
+            onQueued={() => listRef.current?.scrollToTop({ animated: true })}
           />
         )
       }
@@ -63,7 +56,6 @@ function GroupFeed({ group }: { group: Group }) {
         query={query}
         renderItem={(post) => <PostCard parent={parent} post={post} />}
         pendingRows={pendingRows}
-        onScroll={handleScroll}
         header={
           <ListGroup>
             <GroupRow group={group} variant="summary" />
