@@ -1,14 +1,16 @@
 """The connection pool and the transaction that spans a request."""
 
 import sys
-from collections.abc import AsyncIterator, Iterator
+from collections.abc import AsyncIterator, Callable, Iterator
 from contextlib import asynccontextmanager, contextmanager
-from typing import Annotated
+from typing import Annotated, Any, TypeVar
 
 import anyio
 from fastapi import Depends, Request
-from fastapi.concurrency import contextmanager_in_threadpool
+from fastapi.concurrency import contextmanager_in_threadpool, run_in_threadpool
+from psycopg import Cursor
 from psycopg.errors import InsufficientPrivilege, UndefinedColumn, UndefinedTable
+from psycopg.pq import Format
 from sqlalchemy.exc import DBAPIError, OperationalError
 from sqlmodel import Session, create_engine
 
@@ -16,6 +18,16 @@ from roadstead.config import Settings
 
 CONNECT_TIMEOUT_SECONDS = 5
 OUTDATED_SCHEMA_MESSAGE = "The database schema is missing or outdated. Run: alembic upgrade head"
+
+Result = TypeVar("Result")
+
+
+class BinaryCursor(Cursor[Any]):
+    """Requests rows in the binary format, which decodes twice as fast as text for places."""
+
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        super().__init__(*args, **kwargs)
+        self.format = Format.BINARY
 
 
 class Database:
@@ -28,6 +40,7 @@ class Database:
             hide_parameters=True,
             connect_args={
                 "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+                "cursor_factory": BinaryCursor,
                 "options": "-c timezone=UTC -c jit=off",
                 # A generic plan cannot tell a bay-sized bbox from a sea-sized one.
                 "prepare_threshold": None,
@@ -52,6 +65,16 @@ class Database:
             contextmanager_in_threadpool(self.begin_transaction()) as session,
         ):
             yield session
+
+    async def run_transaction(self, operation: Callable[[Session], Result]) -> Result:
+        """Run `operation` and its commit in one thread pool call. SessionDependency takes three."""
+
+        def run_operation() -> Result:
+            with self.begin_transaction() as session:
+                return operation(session)
+
+        async with self._connection_semaphore:
+            return await run_in_threadpool(run_operation)
 
 
 def is_schema_outdated(error: DBAPIError) -> bool:

@@ -6,7 +6,7 @@ from typing import Any
 from sqlalchemy import ColumnElement, Select, and_, literal, or_, select
 from sqlmodel import Session, col, func
 
-from roadstead.places.filters import Condition
+from roadstead.places.filters import Condition, PlaceQuery, build_conditions
 from roadstead.places.models import Place
 from roadstead.places.search_text import normalize_search_text
 from roadstead.places.serialization import SUMMARY_COLUMNS, SummaryJson, build_summary_json
@@ -24,6 +24,18 @@ TYPO_SEARCH_PATTERN = re.compile(r"[a-z0-9 ]{4,}")
 
 SELECT_SUMMARIES = select(*SUMMARY_COLUMNS)
 POPULARITY_ORDER = (col(Place.popularity).desc(), col(Place.id).desc())
+
+
+def read_place_list(session: Session, query: PlaceQuery) -> dict[str, Any]:
+    """Return the JSON of a PlaceList."""
+    conditions = build_conditions(query)
+    if query.q:
+        limit = MAX_SEARCH_RESULT_COUNT
+        items = search_places(session, query.q, conditions, limit + 1)
+    else:
+        limit = MAX_PLACE_COUNT
+        items = list_popular_places(session, conditions, limit + 1)
+    return {"items": items[:limit], "isTruncated": len(items) > limit}
 
 
 def list_popular_places(

@@ -1,3 +1,4 @@
+from functools import partial
 from typing import Annotated
 
 from fastapi import APIRouter, Query, Response
@@ -5,21 +6,16 @@ from pydantic_core import to_json
 
 from roadstead.auth.authors import can_moderate
 from roadstead.auth.dependencies import Contributor, Viewer
-from roadstead.database import SessionDependency
+from roadstead.database import DatabaseDependency, SessionDependency
 from roadstead.idempotency.dependencies import Idempotency
 from roadstead.pagination import CursorQuery
 from roadstead.places.creation import create_place
 from roadstead.places.edits import update_place
-from roadstead.places.filters import PlaceQuery, build_conditions
+from roadstead.places.filters import PlaceQuery
 from roadstead.places.history import read_edit_page
 from roadstead.places.index.router import router as index_router
 from roadstead.places.lookup import get_place
-from roadstead.places.queries import (
-    MAX_PLACE_COUNT,
-    MAX_SEARCH_RESULT_COUNT,
-    list_popular_places,
-    search_places,
-)
+from roadstead.places.queries import read_place_list
 from roadstead.places.rules import estimate_place_shelter, find_duplicate, locate_covered_position
 from roadstead.places.schemas import (
     PlaceCreate,
@@ -38,17 +34,12 @@ router.include_router(index_router)
 
 
 @router.get("/places", response_model=PlaceList)
-def list_places(session: SessionDependency, query: Annotated[PlaceQuery, Query()]) -> Response:
+async def list_places(
+    database: DatabaseDependency, query: Annotated[PlaceQuery, Query()]
+) -> Response:
     """Return the 300 most popular matches, or with `q` the 30 best name matches."""
-    conditions = build_conditions(query)
-    if query.q:
-        limit = MAX_SEARCH_RESULT_COUNT
-        items = search_places(session, query.q, conditions, limit + 1)
-    else:
-        limit = MAX_PLACE_COUNT
-        items = list_popular_places(session, conditions, limit + 1)
-    body = {"items": items[:limit], "isTruncated": len(items) > limit}
-    return Response(to_json(body), media_type="application/json")
+    place_list = await database.run_transaction(partial(read_place_list, query=query))
+    return Response(to_json(place_list), media_type="application/json")
 
 
 @router.get("/places/{place_id}")
