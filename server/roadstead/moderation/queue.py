@@ -2,9 +2,9 @@
 
 from collections import defaultdict
 
-from sqlalchemy import ColumnElement, exists, tuple_
+from sqlalchemy import ColumnElement, case, tuple_
 from sqlalchemy.orm import aliased
-from sqlmodel import Session, and_, col, func, or_, select
+from sqlmodel import Session, and_, col, func, select
 
 from roadstead.auth.authors import serialize_author
 from roadstead.auth.models import User
@@ -54,12 +54,12 @@ def filter_existing_targets() -> ColumnElement[bool]:
         "post": Post.id,
         "thread": Thread.id,
     }
-    return or_(
-        *(
-            and_(Report.target_type == target_type, exists().where(col(column) == Report.target_id))
-            for target_type, column in id_columns.items()
-        )
-    )
+    # With EXISTS instead of a scalar subquery, the planner may hash every id of a table.
+    existing_ids = {
+        target_type: select(column).where(column == Report.target_id).scalar_subquery()
+        for target_type, column in id_columns.items()
+    }
+    return case(existing_ids, value=Report.target_type).is_not(None)
 
 
 def load_open_reports(session: Session, keys: list[ItemKey]) -> dict[ItemKey, list[QueuedReport]]:
