@@ -47,8 +47,9 @@ class GriddedRun:
         if series is None or not cells:
             return np.full(len(timestamps), np.nan)
         weights = np.array([cell.weight for cell in cells])
+        flat_indexes = [cell.row * self.grid.column_count + cell.column for cell in cells]
         values = np.array(
-            [[array.item(row, column) for array in series.arrays] for row, column, _ in cells]
+            [[array.item(index) for array in series.arrays] for index in flat_indexes]
         ).T
         if variable is not Variable.WAVE_DIRECTION:
             return interpolate_in_time(series.timestamps, values @ weights, timestamps)

@@ -7,11 +7,14 @@ from functools import lru_cache
 from itertools import groupby
 from zoneinfo import ZoneInfo
 
+import numpy as np
+from pydantic import TypeAdapter
+
 from roadstead.places.location import PlaceLocation
 from roadstead.weather.climatology import find_climatology
-from roadstead.weather.fields import Variable
+from roadstead.weather.fields import FloatArray, Variable
 from roadstead.weather.interpolation import GriddedRun
-from roadstead.weather.point_forecast import compute_point_forecast
+from roadstead.weather.point_forecast import PointForecast, compute_point_forecast
 from roadstead.weather.schemas import (
     Forecast,
     ForecastRun,
@@ -23,6 +26,7 @@ from roadstead.weather.schemas import (
 from roadstead.weather.units import KNOTS_PER_METRE_PER_SECOND, compute_wind_direction
 
 UTC_OFFSET_HOUR_COUNT = 16 * 24
+STEP_LIST_ADAPTER = TypeAdapter(list[ForecastStep])
 
 
 def build_forecast(
@@ -30,16 +34,9 @@ def build_forecast(
 ) -> Forecast:
     zone = ZoneInfo(place.time_zone)
     point = compute_point_forecast(runs, place.lat, place.lon, start_time)
-    values = {variable: row.tolist() for variable, row in point.values.items()}
     steps_with_runs = [
-        (
-            build_step(
-                datetime.fromtimestamp(point.timestamps[index], zone),
-                {variable: row[index] for variable, row in values.items()},
-            ),
-            run,
-        )
-        for index, run in enumerate(point.primary_runs)
+        (step, run)
+        for step, run in zip(build_steps(point, zone), point.primary_runs, strict=True)
         if run is not None
     ]
     used_runs = [
@@ -73,24 +70,34 @@ def build_forecasts(
     ]
 
 
-def round_to_tenth(value: float) -> float | None:
-    # `round(value, 1)` converts to decimal text and back, which is several times slower.
-    return None if math.isnan(value) else max(0, round(value * 10)) / 10
+def round_to_tenths(values: FloatArray) -> list[float | None]:
+    # Adding zero turns -0.0 into 0.0.
+    rounded_values = (np.maximum(values, 0).round(1) + 0.0).tolist()
+    return [None if math.isnan(value) else value for value in rounded_values]
 
 
-def build_step(time: datetime, values: dict[Variable, float]) -> ForecastStep:
-    u, v = values[Variable.WIND_U], values[Variable.WIND_V]
-    wave_direction = values[Variable.WAVE_DIRECTION]
-    return ForecastStep(
-        time=time,
-        wind_kn=round_to_tenth(math.hypot(u, v) * KNOTS_PER_METRE_PER_SECOND),
-        wind_deg=None if math.isnan(u) else compute_wind_direction(u, v),
-        gust_kn=round_to_tenth(values[Variable.GUST] * KNOTS_PER_METRE_PER_SECOND),
-        wave_m=round_to_tenth(values[Variable.WAVE_HEIGHT]),
-        wave_deg=None if math.isnan(wave_direction) else round(wave_direction) % 360,
-        wave_period_s=round_to_tenth(values[Variable.WAVE_PERIOD]),
-        pressure_hpa=round_to_tenth(values[Variable.PRESSURE] / 100),
-    )
+def build_steps(point: PointForecast, zone: ZoneInfo) -> list[ForecastStep]:
+    """Convert whole columns and validate once: per step, this would dominate `GET /forecasts`."""
+    values = point.values
+    wind_u, wind_v = values[Variable.WIND_U], values[Variable.WIND_V]
+    columns = {
+        "time": [datetime.fromtimestamp(seconds, zone) for seconds in point.timestamps.tolist()],
+        "windKn": round_to_tenths(np.hypot(wind_u, wind_v) * KNOTS_PER_METRE_PER_SECOND),
+        "windDeg": [
+            None if math.isnan(u) else compute_wind_direction(u, v)
+            for u, v in zip(wind_u.tolist(), wind_v.tolist(), strict=True)
+        ],
+        "gustKn": round_to_tenths(values[Variable.GUST] * KNOTS_PER_METRE_PER_SECOND),
+        "waveM": round_to_tenths(values[Variable.WAVE_HEIGHT]),
+        "waveDeg": [
+            None if math.isnan(degrees) else round(degrees) % 360
+            for degrees in values[Variable.WAVE_DIRECTION].tolist()
+        ],
+        "wavePeriodS": round_to_tenths(values[Variable.WAVE_PERIOD]),
+        "pressureHpa": round_to_tenths(values[Variable.PRESSURE] / 100),
+    }
+    rows = zip(*columns.values(), strict=True)
+    return STEP_LIST_ADAPTER.validate_python([dict(zip(columns, row, strict=True)) for row in rows])
 
 
 @lru_cache(maxsize=256)
