@@ -1,3 +1,6 @@
+// West of UTC, a calendar date that is parsed as an instant falls on the previous day.
+process.env.TZ = 'America/St_Vincent';
+
 /** Packages that publish untranspiled source or only ES modules. */
 const TRANSFORMED_PACKAGES = [
   '@expo',
@@ -37,4 +40,8 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  maxWorkers: '100%',
+  testTimeout: 60_000,
+};

@@ -44,6 +44,14 @@ test('a waypoint describes the depth, seabed, shelter and warnings', () => {
   );
 });
 
+test("a waypoint's elements follow the sequence of the GPX 1.1 schema", () => {
+  const schemaSequence = ['ele', 'time', 'name', 'cmt', 'desc', 'src', 'link', 'sym', 'type'];
+
+  const elements = Object.keys(parseWaypoint(places[0])).filter((key) => /^[a-z]/.test(key));
+
+  expect(elements).toEqual(schemaSequence.filter((element) => elements.includes(element)));
+});
+
 test('the file name is plain ASCII', async () => {
   await exportPlaceAsGpx(createPlace({ id: '9', name: '../Göcek / Kızılada' }));
 

@@ -98,19 +98,21 @@ def generate_tiles(image: Image.Image, tile: Tile, quality: int) -> Iterator[tup
 
 
 def write_satellite(source_directory: Path, land: GeometryArray, output_directory: Path) -> None:
-    marble = Image.open(source_directory / "bmng.jpg").convert("RGB")
+    blue_marble_image = Image.open(source_directory / "bmng.jpg").convert("RGB")
     relief = Image.open(source_directory / "shadedrelief.jpg").convert("L")
     land_mask = rasterize_land(land, relief.size)
-    land_share = np.asarray(land_mask.resize(marble.size, Image.Resampling.BOX))
-    red, _, blue = np.moveaxis(np.asarray(marble, dtype=np.int16), 2, 0)
+    land_share = np.asarray(land_mask.resize(blue_marble_image.size, Image.Resampling.BOX))
+    red, _, blue = np.moveaxis(np.asarray(blue_marble_image, dtype=np.int16), 2, 0)
     # A coastal pixel mixes both colours. Small islands have no pixel far from the coast, so land
     # pixels are also selected by colour instead of by erosion alone.
     is_land = ndimage.binary_erosion(land_share == 255) | ((land_share == 255) & (red > blue + 4))
     is_sea = ndimage.binary_erosion(land_share == 0)
-    land_image = apply_gamma(extend_colours(marble, is_land), LAND_GAMMA)
+    land_image = apply_gamma(extend_colours(blue_marble_image, is_land), LAND_GAMMA)
     images = {
         "satellite-land": apply_relief(land_image, relief, land_mask),
-        "satellite-sea": smooth_chroma(apply_gamma(extend_colours(marble, is_sea), SEA_GAMMA)),
+        "satellite-sea": smooth_chroma(
+            apply_gamma(extend_colours(blue_marble_image, is_sea), SEA_GAMMA)
+        ),
     }
     metadata = {"format": "webp", "attribution": "NASA Blue Marble, Natural Earth"}
     for name, image in images.items():
