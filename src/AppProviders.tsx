@@ -1,3 +1,6 @@
+// Requires are inlined, so a screen could otherwise translate before i18next is initialised.
+import '@/i18n';
+
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';

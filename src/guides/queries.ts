@@ -26,8 +26,8 @@ export function useGuides() {
 }
 
 /** Downloads the guides at most daily, so rescue numbers are stored before they are needed. */
-export function useGuideDownload(): void {
-  useQuery({ ...guidesQuery, staleTime: DAY_MS, notifyOnChangeProps: [] });
+export function useGuideDownload(isEnabled: boolean): void {
+  useQuery({ ...guidesQuery, enabled: isEnabled, staleTime: DAY_MS, notifyOnChangeProps: [] });
 }
 
 export function findGuide(guides: Guide[] | undefined, countryCode: string): Guide | undefined {

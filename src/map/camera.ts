@@ -21,15 +21,26 @@ export function isDefaultCamera({ lat, lon, zoom }: Camera): boolean {
   );
 }
 
-/** Returns the position halfway between the two insets, in the Web Mercator projection. */
-export function getUncoveredCenter(
-  { lat, lon, zoom }: Viewport,
-  { top, bottom }: VerticalInsets,
-): Position {
+/** Returns the position `x` pixels east and `y` pixels north of the camera, in Web Mercator. */
+function getOffsetPosition({ lat, lon, zoom }: Camera, x: number, y: number): Position {
   const radiansPerPixel = (2 * Math.PI) / (TILE_SIZE * 2 ** zoom);
-  const northing = Math.asinh(Math.tan((lat * Math.PI) / 180));
-  const shiftedNorthing = northing + ((bottom - top) / 2) * radiansPerPixel;
-  return { lat: (Math.atan(Math.sinh(shiftedNorthing)) * 180) / Math.PI, lon };
+  const northing = Math.asinh(Math.tan((lat * Math.PI) / 180)) + y * radiansPerPixel;
+  return {
+    lat: (Math.atan(Math.sinh(northing)) * 180) / Math.PI,
+    lon: lon + (x * radiansPerPixel * 180) / Math.PI,
+  };
+}
+
+/** Returns the position halfway between the two insets. */
+export function getUncoveredCenter(viewport: Viewport, { top, bottom }: VerticalInsets): Position {
+  return getOffsetPosition(viewport, 0, (bottom - top) / 2);
+}
+
+/** Returns the area that a map of `size` pixels shows. */
+export function getCameraBounds(camera: Camera, size: { width: number; height: number }): Bounds {
+  const { lat: south, lon: west } = getOffsetPosition(camera, -size.width / 2, -size.height / 2);
+  const { lat: north, lon: east } = getOffsetPosition(camera, size.width / 2, size.height / 2);
+  return { west, south, east, north };
 }
 
 /** Parses "west,south,east,north". Returns null unless it is a box on the globe. */

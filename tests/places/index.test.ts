@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
 
-import { COMPASS_POINTS } from '@/geo';
+import { type Bounds, COMPASS_POINTS } from '@/geo';
 import { setPlaceViewport, startPlaceIndex, syncPlaceIndex } from '@/places/index/actions';
 import { getCellKey } from '@/places/index/grid';
 import { isAreaStored, placeIndexState } from '@/places/index/state';
@@ -16,14 +16,15 @@ import { fakeAdapters } from '../support/fakeAdapters';
 import { goOffline, goOnline, neverRespond, overrideRoute, sentRequests } from '../support/network';
 
 const GRENADINES = { west: -61.6, south: 12.4, east: -61.2, north: 12.8 };
+const IONIAN = { west: 20.5, south: 38.4, east: 21, north: 38.9 };
 const ALL_NAMES = ['Abelike Bay', 'Clifton Harbour', 'Port Atheni', 'Vathi Marina'];
 
 let stopPlaceIndex: () => void;
 
-function restartIndex(): void {
+function restartIndex(initialBounds?: Bounds): void {
   stopPlaceIndex();
   sentRequests.length = 0;
-  stopPlaceIndex = startPlaceIndex();
+  stopPlaceIndex = startPlaceIndex(initialBounds);
 }
 
 const getNames = () => placeIndexState.content.places.map(({ name }) => name).sort();
@@ -51,6 +52,28 @@ test('a cold start with no signal has every place', async () => {
 
   await waitFor(() => expect(getNames()).toEqual(ALL_NAMES));
   expect(isAreaStored(placeIndexState.content)).toBe(true);
+});
+
+test('a start publishes the initial area first, and reports the rest as missing', async () => {
+  await syncPlaceIndex();
+
+  restartIndex(GRENADINES);
+
+  await waitFor(() => expect(getNames()).toEqual(['Clifton Harbour']));
+  expect(isAreaStored(placeIndexState.content, GRENADINES)).toBe(true);
+  expect(isAreaStored(placeIndexState.content)).toBe(false);
+  expect(placeIndexState.content.isLoaded).toBe(false);
+});
+
+test('the first viewport loads the other stored areas and downloads no cell', async () => {
+  await syncPlaceIndex();
+  restartIndex(GRENADINES);
+
+  setPlaceViewport(IONIAN);
+  await syncPlaceIndex();
+
+  expect(getNames()).toEqual(ALL_NAMES);
+  expect(sentRequests.map(({ path }) => path)).toEqual(['/place-index/manifest']);
 });
 
 test('a changed place downloads only its cell', async () => {
@@ -98,6 +121,17 @@ test('the bbox query gives pins while the index is still downloading', async () 
 
   await waitFor(() => expect(getNames()).toEqual(['Clifton Harbour']));
   expect(isAreaStored(placeIndexState.content, GRENADINES)).toBe(false);
+});
+
+test('the manifest waits for a bbox query that replaces the first one', async () => {
+  overrideRoute('GET /places', neverRespond);
+  setPlaceViewport(IONIAN);
+  await waitFor(() => expect(sentRequests).toHaveLength(1));
+
+  setPlaceViewport(GRENADINES);
+
+  await waitFor(() => expect(sentRequests.length).toBeGreaterThan(1));
+  expect(sentRequests.map(({ path }) => path)).toEqual(['/places', '/places']);
 });
 
 test('a stored area needs no bbox query', async () => {

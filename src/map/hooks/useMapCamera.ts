@@ -2,9 +2,10 @@ import { useCallback, useRef, useState } from 'react';
 
 import type { ChartViewHandle, Viewport } from '@/chart';
 import type { Position } from '@/geo';
-import { getUncoveredCenter, type VerticalInsets } from '@/map/camera';
+import { getUncoveredCenter, isDefaultCamera, type VerticalInsets } from '@/map/camera';
 import { getLastCamera, saveCamera } from '@/map/store';
 import type { MapArea } from '@/nearby/origin';
+import { boatState } from '@/places/boat/store';
 import { setPlaceViewport } from '@/places/index/actions';
 
 /** Centres `position`. It zooms in as far as `minZoom`, and never zooms out. */
@@ -22,7 +23,9 @@ export function useMapCamera() {
 
   function recordViewport(viewport: Viewport, insets: VerticalInsets): void {
     saveCamera(viewport);
-    setPlaceViewport(viewport.bounds);
+    // A request for the default view would be aborted at once, which closes its warm connection.
+    const isMovingToBoat = !area.bounds && isDefaultCamera(viewport) && boatState.position !== null;
+    if (!isMovingToBoat) setPlaceViewport(viewport.bounds);
     setArea({ center: getUncoveredCenter(viewport, insets), bounds: viewport.bounds });
   }
 

@@ -9,8 +9,8 @@ export function useAreaStatus(bounds?: Bounds): AreaStatus {
   const content = useIndexContent();
   const isOnline = useIsOnline();
   const hasSyncFailed = useHasIndexSyncFailed();
-  if (!content.isLoaded) return 'loading';
   if (isAreaStored(content, bounds)) return 'stored';
+  if (!content.isLoaded) return 'loading';
   if (!isOnline) return 'offline';
   return hasSyncFailed ? 'error' : 'loading';
 }

@@ -1,12 +1,14 @@
 import type { Schemas } from '@/api/types';
+import type { Bounds } from '@/geo';
 import {
   type Block,
-  readBlocks,
+  listBlockNames,
+  readBlock,
   readKnownCellKeys,
   writeBlock,
   writeKnownCellKeys,
 } from '@/places/index/files';
-import { getBlockName } from '@/places/index/grid';
+import { getBlockName, isCellInBounds } from '@/places/index/grid';
 import type { IndexContent } from '@/places/index/state';
 import { decodePlaces, placeTableSchema, replaceCells } from '@/places/index/table';
 import type { PlaceSummary } from '@/places/types';
@@ -26,10 +28,19 @@ export class PlaceIndexStore {
   /** Reused until a row changes: a new array makes the map cluster every place again. */
   private places: PlaceSummary[] | undefined;
 
-  async load(): Promise<void> {
-    const [blocks, knownCellKeys] = await Promise.all([readBlocks(), readKnownCellKeys()]);
-    blocks.forEach((block, name) => this.setBlock(name, block));
-    this.knownCellKeys = knownCellKeys;
+  /** Reads the last manifest's cell keys, and the blocks that have a cell in `bounds`. */
+  async loadArea(bounds: Bounds | undefined): Promise<void> {
+    this.knownCellKeys = await readKnownCellKeys();
+    const keysInBounds = this.knownCellKeys?.filter((key) => bounds && isCellInBounds(key, bounds));
+    const names = [...new Set(keysInBounds?.map(getBlockName))];
+    await Promise.all(names.map((name) => this.loadBlock(name)));
+  }
+
+  /** Reads one file at a time, so that rendering and input can run between two files. */
+  async loadRemainingBlocks(): Promise<void> {
+    for (const name of await listBlockNames()) {
+      if (!this.blocks.has(name)) await this.loadBlock(name);
+    }
   }
 
   /** Records the manifest's cells, and returns the keys of those that differ from the phone's. */
@@ -84,13 +95,17 @@ export class PlaceIndexStore {
     });
   }
 
-  getContent(): IndexContent {
+  getContent(): Omit<IndexContent, 'isLoaded'> {
     this.places ??= this.listPlaces();
     return {
-      isLoaded: true,
       places: this.places,
       missingCellKeys: this.knownCellKeys?.filter((key) => !this.getCellTag(key)) ?? null,
     };
+  }
+
+  private async loadBlock(name: string): Promise<void> {
+    const block = await readBlock(name);
+    if (block) this.setBlock(name, block);
   }
 
   private listPlaces(): PlaceSummary[] {

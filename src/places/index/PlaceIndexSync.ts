@@ -30,12 +30,26 @@ export class PlaceIndexSync {
   private isSyncRequested = false;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private publishedAt = 0;
+  private readonly initialLoad: Promise<void>;
+  private fullLoad: Promise<void> | undefined;
+  private isLoaded = false;
 
-  /** Resolves when the stored index is published. */
-  readonly loading = this.store
-    .load()
-    .catch((error) => console.warn('Reading the place index failed.', error))
-    .then(() => this.publish());
+  /** Publishes the stored places around `initialBounds`. The others wait for `load`. */
+  constructor(initialBounds: Bounds | undefined) {
+    this.initialLoad = this.store.loadArea(initialBounds).then(() => this.publish());
+  }
+
+  /** Resolves when the whole stored index is published. Never rejects. */
+  load(): Promise<void> {
+    this.fullLoad ??= this.initialLoad
+      .then(() => this.store.loadRemainingBlocks())
+      .catch((error) => console.warn('Reading the place index failed.', error))
+      .then(() => {
+        this.isLoaded = true;
+        this.publish();
+      });
+    return this.fullLoad;
+  }
 
   stop(): void {
     this.lifetime.abort();
@@ -64,12 +78,12 @@ export class PlaceIndexSync {
   /** Shows `place` under `id`, or nothing if it is null, until the next sync has finished. */
   async overridePlace(id: string, place: PlaceSummary | null): Promise<void> {
     this.store.setOverride(id, place);
-    await this.loading;
+    await this.load();
     this.publish();
   }
 
   private async fetchView(viewport: Bounds, filters: PlaceFilters, signal: AbortSignal) {
-    await this.loading;
+    await this.load();
     if (signal.aborted || isAreaStored(placeIndexState.content, viewport)) return;
     const query = { bbox: formatBbox(viewport), ...toFilterQuery(filters) };
     const { items } = await unwrap(backgroundApi.GET('/places', { params: { query }, signal }));
@@ -77,8 +91,15 @@ export class PlaceIndexSync {
     this.publish();
   }
 
+  /** Also waits for a request that replaces the current one, as the first move to the boat does. */
+  private async waitForViewRequest(): Promise<void> {
+    const request = this.viewRequest;
+    await request?.completion;
+    if (request !== this.viewRequest) await this.waitForViewRequest();
+  }
+
   private async runRequestedSyncs(): Promise<void> {
-    await this.loading;
+    await this.load();
     while (this.isSyncRequested && !this.lifetime.signal.aborted) {
       this.isSyncRequested = false;
       clearTimeout(this.retryTimer);
@@ -90,7 +111,7 @@ export class PlaceIndexSync {
 
   private async downloadChangedCells(): Promise<void> {
     const { signal } = this.lifetime;
-    await this.viewRequest?.completion;
+    await this.waitForViewRequest();
     const earlierOverrides = this.store.copyOverrides();
     const manifest = await unwrap(backgroundApi.GET('/place-index/manifest', { signal }));
     const staleKeys = new Set(await this.store.compareManifest(manifest));
@@ -98,7 +119,7 @@ export class PlaceIndexSync {
 
     while (staleKeys.size > 0) {
       // On a slow link, the pins in view get all of the bandwidth.
-      await this.viewRequest?.completion;
+      await this.waitForViewRequest();
       const { cellKeys, isInView } = selectBatch([...staleKeys], this.viewport);
       const params = { query: { keys: cellKeys.join(',') } };
       const cells = await unwrap(backgroundApi.GET('/place-index/cells', { params, signal }));
@@ -124,7 +145,7 @@ export class PlaceIndexSync {
 
   private publish(): void {
     if (this.lifetime.signal.aborted) return;
-    placeIndexState.content = ref(this.store.getContent());
+    placeIndexState.content = ref({ ...this.store.getContent(), isLoaded: this.isLoaded });
     this.publishedAt = Date.now();
   }
 }

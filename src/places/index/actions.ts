@@ -15,9 +15,13 @@ let indexSync: PlaceIndexSync | undefined;
 let firstSyncTimer: ReturnType<typeof setTimeout> | undefined;
 let viewport: Bounds | undefined;
 
-/** Loads the index, and syncs it now, on foreground and on reconnect. Returns the stop function. */
-export function startPlaceIndex(): () => void {
-  indexSync = new PlaceIndexSync();
+/**
+ * Loads the index, and syncs it now, on foreground and on reconnect. Returns the stop function.
+ * With `initialBounds`, the files of other areas are read only once the map reports its viewport.
+ */
+export function startPlaceIndex(initialBounds?: Bounds): () => void {
+  indexSync = new PlaceIndexSync(initialBounds);
+  if (!initialBounds) loadPlaceIndex();
   firstSyncTimer = setTimeout(syncPlaceIndex, VIEWPORT_TIMEOUT_MS);
   if (viewport) setPlaceViewport(viewport);
 
@@ -41,6 +45,11 @@ export function startPlaceIndex(): () => void {
     placeIndexState.content = ref(EMPTY_INDEX_CONTENT);
     placeIndexState.hasSyncFailed = false;
   };
+}
+
+/** Reads the whole stored index without waiting for the map. */
+export function loadPlaceIndex(): void {
+  void indexSync?.load();
 }
 
 /** Call after a write that changes a place's rating, warnings, cover photo or visibility. */

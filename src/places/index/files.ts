@@ -32,17 +32,13 @@ async function writeFile<Value>(format: StoredFormat<Value>, path: string, value
     .catch((error) => console.warn(`Saving "${path}" failed.`, error));
 }
 
-export async function readBlocks(): Promise<Map<string, Block>> {
-  const blocks = new Map<string, Block>();
+export async function listBlockNames(): Promise<string[]> {
   const files = await getAdapters().fileStore.list(BLOCK_DIRECTORY);
-  await Promise.all(
-    files.map(async ({ path }) => {
-      const name = /(\d+_\d+)\.json$/.exec(path)?.[1];
-      const block = name && (await readFile(BLOCK_FORMAT, path));
-      if (name && block) blocks.set(name, block);
-    }),
-  );
-  return blocks;
+  return files.flatMap(({ path }) => /(\d+_\d+)\.json$/.exec(path)?.[1] ?? []);
+}
+
+export function readBlock(name: string): Promise<Block | undefined> {
+  return readFile(BLOCK_FORMAT, `${BLOCK_DIRECTORY}/${name}.json`);
 }
 
 export function writeBlock(name: string, block: Block): Promise<void> {

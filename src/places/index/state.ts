@@ -5,10 +5,10 @@ import { isCellInBounds } from '@/places/index/grid';
 import type { PlaceSummary } from '@/places/types';
 
 export type IndexContent = {
-  /** False until the files have been read. */
+  /** False until every file has been read. Before that, unread cells count as missing. */
   isLoaded: boolean;
   places: readonly PlaceSummary[];
-  /** Cells that hold places and were never downloaded. Null before the first manifest. */
+  /** Cells that hold places and are not in `places`. Null before the first manifest. */
   missingCellKeys: readonly number[] | null;
 };
 
@@ -36,6 +36,12 @@ export function isAreaStored({ missingCellKeys }: IndexContent, bounds?: Bounds)
 /** While this is false, an empty list means "not loaded" and not "none". */
 export function useIsAreaStored(bounds?: Bounds): boolean {
   return isAreaStored(useIndexContent(), bounds);
+}
+
+/** False on a first start until the pins in view and then the manifest have arrived, or failed. */
+export function useHasIndexSyncStarted(): boolean {
+  const { content, hasSyncFailed } = useSnapshot(placeIndexState);
+  return content.missingCellKeys !== null || hasSyncFailed;
 }
 
 export function useHasIndexSyncFailed(): boolean {
