@@ -184,10 +184,10 @@ test('the card, the list and the place agree on Tonight', async ({ app, page }) 
 
   await getNearbyHeader(page).click();
   const rowTag = getNearbyRow(page, 'Open Roads').getByText(verdictPattern);
-  const [verdict] = verdictPattern.exec(await rowTag.innerText())!;
+  const [assessment] = verdictPattern.exec(await rowTag.innerText())!;
   await getPin(app, 'Open Roads').click();
-  await expect(getPreviewCard(page)).toContainText(verdict);
+  await expect(getPreviewCard(page)).toContainText(assessment);
   await getPreviewCard(page).getByText('Open Roads').click();
 
-  await expect(getPanel(page, 'Shelter')).toContainText(verdict);
+  await expect(getPanel(page, 'Shelter')).toContainText(assessment);
 });

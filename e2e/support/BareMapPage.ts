@@ -5,7 +5,7 @@ import { MAP_PAGE_HTML } from '@/map-page/html.generated';
 import type { PageMessage } from '@/map-page/pageMessages';
 import { encodePins } from '@/map-page/pinColumns';
 import type { Appearance, AppMessage, Camera, ChartPin } from '@/map-page/protocol';
-import { projectPosition, TILE_SIZE } from '@/map-page/tileGrid';
+import { projectToTileGrid, TILE_SIZE } from '@/map-page/tileGrid';
 
 type MessageOfType<Type> = Extract<PageMessage, { type: Type }>;
 
@@ -65,8 +65,8 @@ export class BareMapPage {
   /** Returns the colour of the base map at a position in view, as `#RRGGBB`. */
   readColor(position: { lat: number; lon: number }): Promise<string | undefined> {
     const viewport = this.getViewport();
-    const center = projectPosition(viewport, viewport.zoom);
-    const target = projectPosition(position, viewport.zoom);
+    const center = projectToTileGrid(viewport, viewport.zoom);
+    const target = projectToTileGrid(position, viewport.zoom);
     const offset = { x: (target.x - center.x) * TILE_SIZE, y: (target.y - center.y) * TILE_SIZE };
     return this.page.evaluate(({ x, y }) => {
       for (const canvas of document.querySelectorAll('canvas')) {

@@ -64,7 +64,7 @@ export const api = createApiClient(false);
 export const backgroundApi = createApiClient(true);
 
 /** Returns the data of an `api` call, or throws ApiError or NetworkError. */
-export async function unwrap<Data>(
+export async function unwrapResponse<Data>(
   call: Promise<{ data?: Data; error?: unknown; response: Response }>,
 ): Promise<Data> {
   const { data, error, response } = await call;

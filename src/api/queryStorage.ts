@@ -4,7 +4,7 @@ import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { readCachedQuery, removeCachedQuery, writeCachedQuery } from '@/api/cachedQueries';
 import { getAdapters } from '@/platform/adapters';
 
-/** Raise it when a release changes a response's shape. Stored reads are then fetched again. */
+/** Raising it discards every stored read, saved areas included. Prefer adding response fields. */
 export const QUERY_FORMAT_VERSION = '1';
 
 export const PERSISTER_PREFIX = 'query';

@@ -1,6 +1,6 @@
 import { queryOptions } from '@tanstack/react-query';
 
-import { backgroundApi, unwrap } from '@/api/client';
+import { backgroundApi, unwrapResponse } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
 import { type SessionUser, updateSessionUser } from '@/api/session';
 
@@ -8,7 +8,7 @@ import { type SessionUser, updateSessionUser } from '@/api/session';
 export const accountQueryOptions = queryOptions({
   queryKey: ['account'],
   async queryFn({ signal }) {
-    const account = await unwrap(backgroundApi.GET('/me', { signal }));
+    const account = await unwrapResponse(backgroundApi.GET('/me', { signal }));
     if (!signal.aborted) updateSessionUser(account);
     return account;
   },

@@ -1,10 +1,10 @@
 export { ChartThumbnail } from '@/chart/components/ChartThumbnail';
 export {
-  ChartView,
-  type ChartViewHandle,
-  type ChartViewProps,
+  MapPageHost,
+  type MapPageHostHandle,
+  type MapPageHostProps,
   PLACE_ZOOM,
-} from '@/chart/components/ChartView';
+} from '@/chart/components/MapPageHost';
 export {
   downloadAreaTiles,
   estimateAreaTiles,

@@ -12,7 +12,7 @@ import {
   CHART_TILE_MAX_ZOOM,
   getBundledTileZoom,
   type Point,
-  projectPosition,
+  projectToTileGrid,
   TILE_SIZE,
   type TileId,
 } from '@/map-page/tileGrid';
@@ -29,7 +29,7 @@ export function createFrame(
   size: { width: number; height: number },
   anchor: Point,
 ): Frame {
-  const { x, y } = projectPosition(position, zoom);
+  const { x, y } = projectToTileGrid(position, zoom);
   const left = Math.round(x * TILE_SIZE - anchor.x);
   return { zoom, left, top: Math.round(y * TILE_SIZE - anchor.y), ...size };
 }

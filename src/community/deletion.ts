@@ -1,9 +1,9 @@
-import { api, unwrap } from '@/api/client';
+import { api, unwrapResponse } from '@/api/client';
 import { removeCachedPost, removeCachedThread } from '@/community/cache';
 import type { PostParent } from '@/community/types';
 
 export async function deletePost(parent: PostParent, postId: string): Promise<void> {
-  await unwrap(
+  await unwrapResponse(
     parent.parentType === 'group'
       ? api.DELETE('/groups/{group_id}/posts/{post_id}', {
           params: { path: { group_id: parent.parentId, post_id: postId } },
@@ -16,6 +16,8 @@ export async function deletePost(parent: PostParent, postId: string): Promise<vo
 }
 
 export async function deleteThread(threadId: string): Promise<void> {
-  await unwrap(api.DELETE('/threads/{thread_id}', { params: { path: { thread_id: threadId } } }));
+  await unwrapResponse(
+    api.DELETE('/threads/{thread_id}', { params: { path: { thread_id: threadId } } }),
+  );
   removeCachedThread(threadId);
 }

@@ -1,6 +1,6 @@
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 
-import { api, unwrap } from '@/api/client';
+import { api, unwrapResponse } from '@/api/client';
 import type { Page, PostOrder, PostParent } from '@/community/types';
 
 const FIRST_CURSOR = null as string | null;
@@ -14,19 +14,20 @@ export function getPostsKey({ parentType, parentId }: PostParent): string[] {
 
 export const groupsQuery = queryOptions({
   queryKey: ['groups'],
-  queryFn: async ({ signal }) => (await unwrap(api.GET('/groups', { signal }))).items,
+  queryFn: async ({ signal }) => (await unwrapResponse(api.GET('/groups', { signal }))).items,
 });
 
 export const categoriesQuery = queryOptions({
   queryKey: ['forum-categories'],
-  queryFn: async ({ signal }) => (await unwrap(api.GET('/forum/categories', { signal }))).items,
+  queryFn: async ({ signal }) =>
+    (await unwrapResponse(api.GET('/forum/categories', { signal }))).items,
 });
 
 export function createThreadListQuery(category: string | null, searchText: string) {
   return infiniteQueryOptions({
     queryKey: [...THREAD_LISTS_KEY, { category, searchText }],
     queryFn: ({ pageParam: cursor, signal }) =>
-      unwrap(
+      unwrapResponse(
         api.GET('/threads', { params: { query: { category, q: searchText, cursor } }, signal }),
       ),
     initialPageParam: FIRST_CURSOR,
@@ -39,7 +40,7 @@ export function createThreadQuery(threadId: string) {
   return queryOptions({
     queryKey: ['thread', threadId],
     queryFn: ({ signal }) =>
-      unwrap(
+      unwrapResponse(
         api.GET('/threads/{thread_id}', { params: { path: { thread_id: threadId } }, signal }),
       ),
   });
@@ -50,7 +51,7 @@ export function createPostsQuery(parent: PostParent, order: PostOrder) {
   return infiniteQueryOptions({
     queryKey: [...getPostsKey(parent), order],
     queryFn: ({ pageParam: cursor, signal }) =>
-      unwrap(
+      unwrapResponse(
         parent.parentType === 'group'
           ? api.GET('/groups/{group_id}/posts', {
               params: { path: { group_id: parent.parentId }, query: { cursor } },

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { backgroundApi, unwrap, withIdempotencyKey } from '@/api/client';
+import { backgroundApi, unwrapResponse, withIdempotencyKey } from '@/api/client';
 import { addCachedPost, addCachedThread, replaceCachedGroup } from '@/community/cache';
 import { i18n } from '@/i18n';
 import { defineWrite } from '@/sync/definitions';
@@ -12,7 +12,7 @@ export const membershipWrite = defineWrite({
   getOrderingKey: ({ groupId }) => groupId,
   send: ({ groupId, isMember }) => {
     const options = { params: { path: { group_id: groupId } } };
-    return unwrap(
+    return unwrapResponse(
       isMember
         ? backgroundApi.PUT('/groups/{group_id}/membership', options)
         : backgroundApi.DELETE('/groups/{group_id}/membership', options),
@@ -39,7 +39,7 @@ export const postWrite = defineWrite({
   getOrderingKey: ({ parentType, parentId }) => `${parentType}:${parentId}`,
   send: ({ parentType, parentId, text }, { idempotencyKey }) => {
     const options = { body: { text }, headers: withIdempotencyKey(idempotencyKey) };
-    return unwrap(
+    return unwrapResponse(
       parentType === 'group'
         ? backgroundApi.POST('/groups/{group_id}/posts', {
             ...options,
@@ -64,7 +64,9 @@ export const threadWrite = defineWrite({
   kind: 'thread',
   payloadSchema: z.object({ category: z.string(), title: z.string(), text: z.string() }),
   send: (body, { idempotencyKey }) =>
-    unwrap(backgroundApi.POST('/threads', { body, headers: withIdempotencyKey(idempotencyKey) })),
+    unwrapResponse(
+      backgroundApi.POST('/threads', { body, headers: withIdempotencyKey(idempotencyKey) }),
+    ),
   onSent: (thread) => addCachedThread(thread),
   getCreatedId: ({ id }) => id,
   describe: ({ title, text }) => ({

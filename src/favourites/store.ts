@@ -1,7 +1,7 @@
 import { queryOptions } from '@tanstack/react-query';
 import { z } from 'zod';
 
-import { api, unwrap } from '@/api/client';
+import { api, unwrapResponse } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
 import { sessionState } from '@/api/session';
 import type { PlaceSummary } from '@/places/types';
@@ -46,7 +46,7 @@ export function getFavouritesQueryOptions(ownerId: string | null) {
   return queryOptions({
     queryKey: [...FAVOURITES_QUERY_KEY, ownerId],
     async queryFn({ signal }) {
-      const { items } = await unwrap(api.GET('/favourites', { signal }));
+      const { items } = await unwrapResponse(api.GET('/favourites', { signal }));
       const fetchedAt = Date.now();
       if (!signal.aborted && ownerId === getOwnerId(sessionState)) {
         const places = items.map(({ place }) => place);

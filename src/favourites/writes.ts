@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { backgroundApi, unwrap, withIdempotencyKey } from '@/api/client';
+import { backgroundApi, unwrapResponse, withIdempotencyKey } from '@/api/client';
 import { storedPlaceSchema, storeFavourite } from '@/favourites/store';
 import { i18n } from '@/i18n';
 import { defineWrite } from '@/sync/definitions';
@@ -19,13 +19,14 @@ export const favouriteWrite = defineWrite({
   async send({ placeId, isFavourite }, { idempotencyKey }) {
     const headers = withIdempotencyKey(idempotencyKey);
     if (!isFavourite) {
-      await unwrap(
+      await unwrapResponse(
         backgroundApi.DELETE('/favourites', { params: { query: { placeId } }, headers }),
       );
       return null;
     }
     // After a merge, the response holds the target instead of `placeId`.
-    return (await unwrap(backgroundApi.POST('/favourites', { body: { placeId }, headers }))).place;
+    return (await unwrapResponse(backgroundApi.POST('/favourites', { body: { placeId }, headers })))
+      .place;
   },
   onSent: (place, { placeId }) => storeFavourite(placeId, place),
   describe: ({ place, isFavourite }) => ({

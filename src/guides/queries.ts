@@ -1,6 +1,6 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 
-import { api, unwrap } from '@/api/client';
+import { api, unwrapResponse } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
 import { retainQueryData } from '@/api/retainedQueries';
 import type { Guide } from '@/guides/types';
@@ -12,7 +12,7 @@ const guidesQuery = queryOptions({
   queryKey: QUERY_KEY,
   meta: { isPublic: true },
   queryFn: async ({ signal }) => {
-    const { items } = await unwrap(api.GET('/guides', { signal }));
+    const { items } = await unwrapResponse(api.GET('/guides', { signal }));
     // Retained data is exempt from cache eviction. A full disk must not fail the read.
     retainQueryData('guides', [{ queryKey: QUERY_KEY, data: items }]).catch((error: unknown) =>
       console.warn('Retaining the guides failed.', error),

@@ -99,15 +99,15 @@ function getOutcode({ x, y }: Point, box: Box): number {
 
 /** Drops each point that lies beyond the same side of `box` as both of its neighbours. */
 function dropHiddenPoints(points: Point[], box: Box): Point[] {
-  const kept = [points[0]];
+  const retainedPoints = [points[0]];
   for (let index = 1; index < points.length - 1; index++) {
     const sharedSides =
-      getOutcode(kept[kept.length - 1], box) &
+      getOutcode(retainedPoints[retainedPoints.length - 1], box) &
       getOutcode(points[index], box) &
       getOutcode(points[index + 1], box);
-    if (!sharedSides) kept.push(points[index]);
+    if (!sharedSides) retainedPoints.push(points[index]);
   }
-  return [...kept, points[points.length - 1]];
+  return [...retainedPoints, points[points.length - 1]];
 }
 
 /** Returns the pixel coordinates of the parts of `shapes` that affect `pixelBox`. */

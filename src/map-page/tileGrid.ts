@@ -33,7 +33,7 @@ export function listLineage(tile: TileId, minZoom = 0): TileId[] {
 }
 
 /** Returns Web Mercator coordinates in tile widths at `zoom`. */
-export function projectPosition({ lat, lon }: Position, zoom: number): Point {
+export function projectToTileGrid({ lat, lon }: Position, zoom: number): Point {
   const northing = Math.asinh(Math.tan((lat * Math.PI) / 180)) / (2 * Math.PI);
   return { x: (lon / 360 + 0.5) * 2 ** zoom, y: (0.5 - northing) * 2 ** zoom };
 }

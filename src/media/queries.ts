@@ -1,6 +1,6 @@
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 
-import { api, unwrap } from '@/api/client';
+import { api, unwrapResponse } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
 import type { Media, MediaKind, PlaceMedia } from '@/media/types';
 
@@ -8,7 +8,7 @@ export function getPlaceMediaQuery(placeId: string) {
   return queryOptions({
     queryKey: ['media', placeId],
     queryFn: ({ signal }): Promise<PlaceMedia> =>
-      unwrap(
+      unwrapResponse(
         api.GET('/places/{place_id}/media', { params: { path: { place_id: placeId } }, signal }),
       ),
   });
@@ -19,7 +19,7 @@ export function getOlderMediaQuery(placeId: string, kind: MediaKind, firstCursor
   return infiniteQueryOptions({
     queryKey: ['media', placeId, kind, firstCursor],
     queryFn: ({ pageParam, signal }) =>
-      unwrap(
+      unwrapResponse(
         api.GET('/places/{place_id}/media/{kind}', {
           params: { path: { place_id: placeId, kind }, query: { cursor: pageParam } },
           signal,

@@ -1,4 +1,4 @@
-import { backgroundApi, unwrap } from '@/api/client';
+import { backgroundApi, unwrapResponse } from '@/api/client';
 import { getServerUrl } from '@/api/serverUrl';
 import { getAdapters } from '@/platform/adapters';
 
@@ -23,7 +23,7 @@ export async function storeThumbnail(storageKey: string, signal?: AbortSignal): 
   const storedByteCount = await fileStore.getSize(path);
   if (storedByteCount !== null) return storedByteCount;
 
-  const content = await unwrap(
+  const content = await unwrapResponse(
     backgroundApi.GET('/media/{reference}/thumbnail', {
       params: { path: { reference: storageKey } },
       parseAs: 'arrayBuffer',

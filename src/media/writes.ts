@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { backgroundApi, unwrap, withIdempotencyKey } from '@/api/client';
+import { backgroundApi, unwrapResponse, withIdempotencyKey } from '@/api/client';
 import { uploadPhoto } from '@/api/upload';
 import { i18n } from '@/i18n';
 import { joinDetails } from '@/i18n/format';
@@ -38,7 +38,7 @@ const mediaWriteBase: Omit<WriteDefinition<MediaPayload, Media>, 'kind'> = {
       ...withIdempotencyKey(idempotencyKey),
       'Content-Type': 'application/x-www-form-urlencoded',
     };
-    return unwrap(backgroundApi.POST('/media', { body: fields, bodySerializer, headers }));
+    return unwrapResponse(backgroundApi.POST('/media', { body: fields, bodySerializer, headers }));
   },
   onSent(media) {
     updateCachedMedia(media.placeId, media.kind, (items) => [
@@ -83,7 +83,7 @@ export const deleteMediaWrite = defineWrite({
       headers: withIdempotencyKey(idempotencyKey),
     });
     const isAlreadyDeleted = (await call).response.status === 404;
-    if (!isAlreadyDeleted) await unwrap(call);
+    if (!isAlreadyDeleted) await unwrapResponse(call);
   },
   onSent(_, { placeId, mediaId, kind }) {
     updateCachedMedia(placeId, kind, (items) => items.filter(({ id }) => id !== mediaId));
@@ -106,7 +106,7 @@ export const warningAnswerWrite = defineWrite({
   getOrderingKey: ({ mediaId }) => mediaId,
   fold: (_, later) => later,
   send: ({ mediaId, isStillThere, answeredAt }, { idempotencyKey }) =>
-    unwrap(
+    unwrapResponse(
       backgroundApi.PUT('/warnings/{media_id}/answer', {
         params: { path: { media_id: mediaId } },
         body: { isStillThere, answeredAt },

@@ -1,4 +1,4 @@
-import { api, unwrap } from '@/api/client';
+import { api, unwrapResponse } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
 import type { Schemas } from '@/api/types';
 import { i18n } from '@/i18n';
@@ -35,7 +35,7 @@ export function decideOnItem(
   const body = { targetType, targetId, decision };
   return runWithToast({
     doneMessage: i18n.t(`moderation:decisions.done.${decision}`),
-    run: () => refetchAfter(unwrap(api.POST('/moderation/decisions', { body }))),
+    run: () => refetchAfter(unwrapResponse(api.POST('/moderation/decisions', { body }))),
   });
 }
 
@@ -46,7 +46,8 @@ export function confirmAndSuspend(userId: string, name: string): Promise<boolean
     message: i18n.t('moderation:suspend.message'),
     confirmLabel: i18n.t('moderation:suspend.confirm'),
     doneMessage: i18n.t('moderation:suspend.done', { name }),
-    run: () => refetchAfter(unwrap(api.PUT('/moderation/suspensions/{user_id}', { params }))),
+    run: () =>
+      refetchAfter(unwrapResponse(api.PUT('/moderation/suspensions/{user_id}', { params }))),
   });
 }
 
@@ -54,7 +55,8 @@ export function reinstateMember(userId: string, name: string): Promise<boolean> 
   const params = { path: { user_id: userId } };
   return runWithToast({
     doneMessage: i18n.t('moderation:suspensions.done', { name }),
-    run: () => refetchAfter(unwrap(api.DELETE('/moderation/suspensions/{user_id}', { params }))),
+    run: () =>
+      refetchAfter(unwrapResponse(api.DELETE('/moderation/suspensions/{user_id}', { params }))),
   });
 }
 
@@ -66,7 +68,7 @@ export function confirmAndRevert(editId: string): Promise<boolean> {
     confirmLabel: i18n.t('moderation:revert.confirm'),
     doneMessage: i18n.t('moderation:revert.done'),
     async run() {
-      storePlace(await unwrap(api.POST('/moderation/edits/{edit_id}/revert', { params })));
+      storePlace(await unwrapResponse(api.POST('/moderation/edits/{edit_id}/revert', { params })));
     },
   });
 }
@@ -80,7 +82,7 @@ export function confirmAndMerge(duplicate: PlaceDetail, keptPlace: PlaceDetail):
     confirmLabel: i18n.t('moderation:merge.confirm'),
     doneMessage: i18n.t('moderation:merge.done', names),
     async run() {
-      const mergedPlace = await unwrap(api.POST('/moderation/merges', { body }));
+      const mergedPlace = await unwrapResponse(api.POST('/moderation/merges', { body }));
       storePlace(mergedPlace);
       queryClient.setQueryData(getPlaceQueryKey(duplicate.id), mergedPlace);
       updateIndexedPlace(duplicate.id, null);

@@ -1,6 +1,6 @@
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 
-import { api, unwrap } from '@/api/client';
+import { api, unwrapResponse } from '@/api/client';
 
 export const MODERATION_QUERY_KEY = ['moderation'];
 
@@ -9,14 +9,14 @@ const meta = { isPersisted: false };
 
 export const queueQueryOptions = queryOptions({
   queryKey: [...MODERATION_QUERY_KEY, 'queue'],
-  queryFn: ({ signal }) => unwrap(api.GET('/moderation/queue', { signal })),
+  queryFn: ({ signal }) => unwrapResponse(api.GET('/moderation/queue', { signal })),
   meta,
 });
 
 export const logQueryOptions = infiniteQueryOptions({
   queryKey: [...MODERATION_QUERY_KEY, 'log'],
   queryFn: ({ pageParam: cursor, signal }) =>
-    unwrap(api.GET('/moderation/log', { params: { query: { cursor } }, signal })),
+    unwrapResponse(api.GET('/moderation/log', { params: { query: { cursor } }, signal })),
   initialPageParam: null as string | null,
   getNextPageParam: (page) => page.nextCursor,
   meta,
@@ -24,6 +24,6 @@ export const logQueryOptions = infiniteQueryOptions({
 
 export const suspensionsQueryOptions = queryOptions({
   queryKey: [...MODERATION_QUERY_KEY, 'suspensions'],
-  queryFn: ({ signal }) => unwrap(api.GET('/moderation/suspensions', { signal })),
+  queryFn: ({ signal }) => unwrapResponse(api.GET('/moderation/suspensions', { signal })),
   meta,
 });

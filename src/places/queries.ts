@@ -1,6 +1,6 @@
 import { queryOptions } from '@tanstack/react-query';
 
-import { api, unwrap } from '@/api/client';
+import { api, unwrapResponse } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
 import { updateIndexedPlace } from '@/places/index/actions';
 import type { PlaceDetail } from '@/places/types';
@@ -17,7 +17,9 @@ export function getPlaceQueryOptions(placeId: string) {
   return queryOptions({
     queryKey: getPlaceQueryKey(placeId),
     queryFn: ({ signal }): Promise<PlaceDetail> =>
-      unwrap(api.GET('/places/{place_id}', { params: { path: { place_id: placeId } }, signal })),
+      unwrapResponse(
+        api.GET('/places/{place_id}', { params: { path: { place_id: placeId } }, signal }),
+      ),
     meta: { isPublic: true },
   });
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { backgroundApi, unwrap, withIdempotencyKey } from '@/api/client';
+import { backgroundApi, unwrapResponse, withIdempotencyKey } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
 import { COMPASS_POINTS, formatCoordinates } from '@/geo';
 import { i18n } from '@/i18n';
@@ -39,7 +39,7 @@ export const createPlaceWrite = defineWrite({
   kind: 'createPlace',
   payloadSchema: z.object({ fields: placeFieldsSchema, allowDuplicate: z.boolean() }),
   send: ({ fields, allowDuplicate }, { idempotencyKey }) =>
-    unwrap(
+    unwrapResponse(
       backgroundApi.POST('/places', {
         body: { ...fields, allowDuplicate },
         headers: withIdempotencyKey(idempotencyKey),
@@ -65,7 +65,7 @@ export const editPlaceWrite = defineWrite({
     allowDuplicate: z.boolean(),
   }),
   send: ({ placeId, baseVersion, changes, allowDuplicate }, { idempotencyKey }) =>
-    unwrap(
+    unwrapResponse(
       backgroundApi.PATCH('/places/{place_id}', {
         params: { path: { place_id: placeId } },
         body: { ...changes, baseVersion, allowDuplicate },

@@ -1,4 +1,4 @@
-import { api, unwrap } from '@/api/client';
+import { api, unwrapResponse } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
 import type { SessionUser } from '@/api/session';
 import type { Schemas } from '@/api/types';
@@ -15,7 +15,7 @@ async function storeProfile(account: SessionUser): Promise<void> {
 }
 
 export async function updateProfile(body: Schemas['ProfileUpdate']): Promise<void> {
-  await storeProfile(await unwrap(api.PATCH('/me', { body })));
+  await storeProfile(await unwrapResponse(api.PATCH('/me', { body })));
 }
 
 /** Uploads the stored photo at `filePath`, and deletes that file whatever the outcome. */
@@ -30,11 +30,13 @@ export async function uploadAvatar(filePath: string): Promise<void> {
 }
 
 export async function deleteAvatar(): Promise<void> {
-  await storeProfile(await unwrap(api.DELETE('/me/avatar')));
+  await storeProfile(await unwrapResponse(api.DELETE('/me/avatar')));
 }
 
 export async function unblockMember(userId: string): Promise<void> {
-  await unwrap(api.DELETE('/me/blocks/{user_id}', { params: { path: { user_id: userId } } }));
+  await unwrapResponse(
+    api.DELETE('/me/blocks/{user_id}', { params: { path: { user_id: userId } } }),
+  );
   queryClient.setQueryData(
     blocksQueryOptions.queryKey,
     (blocks) => blocks && { items: blocks.items.filter(({ id }) => id !== userId) },

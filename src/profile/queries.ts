@@ -1,6 +1,6 @@
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 
-import { api, unwrap } from '@/api/client';
+import { api, unwrapResponse } from '@/api/client';
 import type { Schemas } from '@/api/types';
 
 export type Contribution = Schemas['Contribution'];
@@ -12,7 +12,7 @@ export function getContributionsQueryOptions(kind: ContributionKind | undefined)
   return infiniteQueryOptions({
     queryKey: [...CONTRIBUTIONS_QUERY_KEY, 'list', kind ?? 'all'],
     queryFn: ({ pageParam, signal }) =>
-      unwrap(
+      unwrapResponse(
         api.GET('/me/contributions', {
           params: { query: { kind, cursor: pageParam ?? undefined } },
           signal,
@@ -25,16 +25,16 @@ export function getContributionsQueryOptions(kind: ContributionKind | undefined)
 
 export const contributionCountsQueryOptions = queryOptions({
   queryKey: [...CONTRIBUTIONS_QUERY_KEY, 'counts'],
-  queryFn: ({ signal }) => unwrap(api.GET('/me/contributions/counts', { signal })),
+  queryFn: ({ signal }) => unwrapResponse(api.GET('/me/contributions/counts', { signal })),
 });
 
 export const blocksQueryOptions = queryOptions({
   queryKey: ['blocks'],
-  queryFn: ({ signal }) => unwrap(api.GET('/me/blocks', { signal })),
+  queryFn: ({ signal }) => unwrapResponse(api.GET('/me/blocks', { signal })),
 });
 
 export const contactQueryOptions = queryOptions({
   queryKey: ['contact'],
-  queryFn: ({ signal }) => unwrap(api.GET('/contact', { signal })),
+  queryFn: ({ signal }) => unwrapResponse(api.GET('/contact', { signal })),
   meta: { isPublic: true },
 });

@@ -1,4 +1,4 @@
-import { api, unwrap } from '@/api/client';
+import { api, unwrapResponse } from '@/api/client';
 import { getErrorMessage } from '@/api/errorMessages';
 import { i18n } from '@/i18n';
 import { getAdapters } from '@/platform/adapters';
@@ -54,7 +54,9 @@ export function confirmAndHide(target: ReportTarget): Promise<boolean> {
     confirmLabel: i18n.t('reports:hide.action'),
     doneMessage: i18n.t('reports:hide.done'),
     async run() {
-      await unwrap(api.POST('/moderation/decisions', { body: { ...target, decision: 'hide' } }));
+      await unwrapResponse(
+        api.POST('/moderation/decisions', { body: { ...target, decision: 'hide' } }),
+      );
       invalidateAllQueries();
     },
   });
@@ -67,7 +69,9 @@ export function confirmAndBlock(userId: string, name: string): Promise<boolean> 
     confirmLabel: i18n.t('reports:block.confirm'),
     doneMessage: i18n.t('reports:block.done', { name }),
     async run() {
-      await unwrap(api.PUT('/me/blocks/{user_id}', { params: { path: { user_id: userId } } }));
+      await unwrapResponse(
+        api.PUT('/me/blocks/{user_id}', { params: { path: { user_id: userId } } }),
+      );
       invalidateMemberQueries();
     },
   });

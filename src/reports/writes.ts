@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { backgroundApi, unwrap, withIdempotencyKey } from '@/api/client';
+import { backgroundApi, unwrapResponse, withIdempotencyKey } from '@/api/client';
 import { i18n } from '@/i18n';
 import { invalidateAllQueries } from '@/reports/invalidation';
 import { defineWrite } from '@/sync/definitions';
@@ -17,7 +17,9 @@ export const reportWrite = defineWrite({
     reason: z.string(),
   }),
   send: (body, { idempotencyKey }) =>
-    unwrap(backgroundApi.POST('/reports', { body, headers: withIdempotencyKey(idempotencyKey) })),
+    unwrapResponse(
+      backgroundApi.POST('/reports', { body, headers: withIdempotencyKey(idempotencyKey) }),
+    ),
   // This report may be the one that hides the item.
   onSent: invalidateAllQueries,
   describe: ({ reason }) => ({

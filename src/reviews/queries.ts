@@ -1,6 +1,6 @@
 import { type InfiniteData, infiniteQueryOptions } from '@tanstack/react-query';
 
-import { api, unwrap } from '@/api/client';
+import { api, unwrapResponse } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
 import type { RetainedEntry } from '@/api/retainedQueries';
 import type { Schemas } from '@/api/types';
@@ -15,7 +15,7 @@ export function getReviewsQuery(placeId: string) {
   return infiniteQueryOptions({
     queryKey: ['reviews', placeId],
     queryFn: ({ pageParam, signal }) =>
-      unwrap(
+      unwrapResponse(
         api.GET('/places/{place_id}/reviews', {
           params: { path: { place_id: placeId }, query: { page: pageParam } },
           signal,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { backgroundApi, unwrap, withIdempotencyKey } from '@/api/client';
+import { backgroundApi, unwrapResponse, withIdempotencyKey } from '@/api/client';
 import { i18n } from '@/i18n';
 import { joinDetails } from '@/i18n/format';
 import { type Review, type ReviewPage, updateCachedReviews } from '@/reviews/queries';
@@ -26,7 +26,7 @@ async function sendReview(payload: ReviewPayload, idempotencyKey: string): Promi
   const headers = withIdempotencyKey(idempotencyKey);
   if (payload.action === 'upsert') {
     const { placeId, stars, text, visitDate } = payload;
-    return unwrap(
+    return unwrapResponse(
       backgroundApi.POST('/places/{place_id}/reviews', {
         params: { path: { place_id: placeId } },
         body: { stars, text, visitDate },
@@ -39,7 +39,7 @@ async function sendReview(payload: ReviewPayload, idempotencyKey: string): Promi
     headers,
   });
   const isAlreadyDeleted = (await call).response.status === 404;
-  if (!isAlreadyDeleted) await unwrap(call);
+  if (!isAlreadyDeleted) await unwrapResponse(call);
   return null;
 }
 

@@ -1,4 +1,4 @@
-import { backgroundApi, unwrap } from '@/api/client';
+import { backgroundApi, unwrapResponse } from '@/api/client';
 import { ApiError } from '@/api/errors';
 import type { Schemas } from '@/api/types';
 import { estimateAreaTiles, type TileArea } from '@/chart';
@@ -22,7 +22,7 @@ export async function estimateArea(area: TileArea, signal: AbortSignal): Promise
   const { west, south, east, north } = area.bounds;
   const params = { query: { bbox: [west, south, east, north].join(',') } };
   const [inventory, { byteCount: tileByteCount }] = await Promise.all([
-    unwrap(backgroundApi.GET('/areas/inventory', { params, signal })),
+    unwrapResponse(backgroundApi.GET('/areas/inventory', { params, signal })),
     estimateAreaTiles(area, signal),
   ]);
   const totalByteCount = tileByteCount + inventory.placeByteCount + inventory.thumbnailByteCount;

@@ -4,11 +4,11 @@ import { z } from 'zod';
 import { DEPTH_UNITS, type DepthUnit } from '@/geo/depth';
 import { createPersistedState } from '@/storage/persistedState';
 
-export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+export const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
 
 const settingsSchema = z.object({
   depthUnit: z.enum(DEPTH_UNITS),
-  theme: z.enum(THEME_PREFERENCES),
+  theme: z.enum(THEME_SETTINGS),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -24,7 +24,7 @@ export function setDepthUnit(depthUnit: DepthUnit): void {
   settingsState.depthUnit = depthUnit;
 }
 
-export function setThemePreference(theme: Settings['theme']): void {
+export function setThemeSetting(theme: Settings['theme']): void {
   settingsState.theme = theme;
 }
 

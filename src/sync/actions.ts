@@ -44,7 +44,7 @@ export type WriteOutcome<Result> =
   | { status: 'rejected'; error: ApiError }
   | { status: 'unsaved'; error: unknown };
 
-type StoredWrite = { entryId: string; undo(): void };
+type StoredWrite = { entryId: string; revertEntry(): void };
 
 /** Stores a write, then sends it in the background. Rejects if it could not be stored. */
 export async function enqueueWrite<Payload extends WritePayload, Result>(
@@ -82,7 +82,7 @@ export async function submitWrite<Payload extends WritePayload, Result>(
     const isFormOpen = options.draft?.isFormOpen() ?? true;
     if (isFormOpen && entryId !== options.replacedEntryId) {
       options.draft?.save();
-      storedWrite.undo();
+      storedWrite.revertEntry();
     }
     return outcome;
   }
@@ -120,7 +120,7 @@ async function storeWrite(
   if (previousEntry) updateEntry(entry.id, entry);
   else queueState.entries.push(entry);
 
-  function undo(): void {
+  function revertEntry(): void {
     if (previousEntry) updateEntry(entry.id, deepClone(previousEntry));
     else removeEntry(entry.id);
     sendNextEntries();
@@ -130,12 +130,12 @@ async function storeWrite(
   try {
     await flushPersistedStates();
   } catch (error) {
-    undo();
+    revertEntry();
     resume();
     throw error;
   }
   draft?.clear();
-  return { entryId: entry.id, undo };
+  return { entryId: entry.id, revertEntry };
 }
 
 function findFoldableEntry(

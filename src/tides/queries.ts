@@ -1,12 +1,14 @@
 import { queryOptions } from '@tanstack/react-query';
 import { millisecondsInHour } from 'date-fns/constants';
 
-import { api, unwrap } from '@/api/client';
+import { api, unwrapResponse } from '@/api/client';
 
 export const TIDES_STALE_TIME_MS = 3 * millisecondsInHour;
 
 function fetchTides(placeId: string) {
-  return unwrap(api.GET('/places/{place_id}/tides', { params: { path: { place_id: placeId } } }));
+  return unwrapResponse(
+    api.GET('/places/{place_id}/tides', { params: { path: { place_id: placeId } } }),
+  );
 }
 
 export function getTidesQueryOptions(placeId: string) {

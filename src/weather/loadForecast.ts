@@ -1,4 +1,4 @@
-import { api, unwrap } from '@/api/client';
+import { api, unwrapResponse } from '@/api/client';
 import type { Forecast } from '@/weather/types';
 
 const MAX_BATCH_SIZE = 100;
@@ -15,13 +15,13 @@ interface Batch {
 let openBatch: Batch | null = null;
 
 function fetchForecast(placeId: string): Promise<Forecast> {
-  return unwrap(
+  return unwrapResponse(
     api.GET('/places/{place_id}/forecast', { params: { path: { place_id: placeId } } }),
   );
 }
 
 async function fetchForecasts(placeIds: string[]): Promise<Map<string, Forecast>> {
-  const { items } = await unwrap(
+  const { items } = await unwrapResponse(
     api.GET('/forecasts', { params: { query: { placeIds: placeIds.join(',') } } }),
   );
   return new Map(items.map(({ placeId, ...forecast }) => [placeId, forecast]));

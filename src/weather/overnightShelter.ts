@@ -22,7 +22,7 @@ interface Exposure {
   startTime: string | null;
 }
 
-export type ShelterVerdict =
+export type ShelterAssessment =
   | { result: 'gale' | 'strongWind' | 'lightWinds' | 'sheltered' }
   | { result: 'unknown'; reason: UnknownReason }
   | ({ result: 'open' } & Exposure);
@@ -40,7 +40,7 @@ export interface OvernightWind {
   missingVariables: MissingVariable[];
 }
 
-export type OvernightShelter = ShelterVerdict & {
+export type OvernightShelter = ShelterAssessment & {
   isEstimated: boolean;
   wind: OvernightWind | null;
 };
@@ -65,7 +65,7 @@ export function assessOvernightShelter(
   const wind = summarizeWind(forecast, steps);
   const isCovered = hasContinuousWind(forecast, now, endTime);
 
-  function selectVerdict(): ShelterVerdict {
+  function selectAssessment(): ShelterAssessment {
     if (steps.some((step) => reachesThreshold(step, GALE))) return { result: 'gale' };
     if (!wind || !isCovered) return { result: 'unknown', reason: 'noForecast' };
     if (isRunOld(wind.issuedAt, now)) return { result: 'unknown', reason: 'oldForecast' };
@@ -77,9 +77,10 @@ export function assessOvernightShelter(
     return { result: 'sheltered' };
   }
 
-  const verdict = selectVerdict();
-  const isWindReliable = verdict.result !== 'unknown' || verdict.reason === 'noShelterDirections';
-  return { ...verdict, isEstimated, wind: isWindReliable ? wind : null };
+  const assessment = selectAssessment();
+  const isWindReliable =
+    assessment.result !== 'unknown' || assessment.reason === 'noShelterDirections';
+  return { ...assessment, isEstimated, wind: isWindReliable ? wind : null };
 }
 
 function reachesThreshold(step: ForecastStep, threshold: WindThreshold): boolean {

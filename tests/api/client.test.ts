@@ -1,4 +1,4 @@
-import { api, backgroundApi, unwrap, withIdempotencyKey } from '@/api/client';
+import { api, backgroundApi, unwrapResponse, withIdempotencyKey } from '@/api/client';
 import { NetworkError } from '@/api/errors';
 import { sessionState, setUnauthorizedHandler } from '@/api/session';
 
@@ -8,7 +8,7 @@ import { goOffline, neverRespond, overrideRoute, sentRequests } from '../support
 import { signInAs } from '../support/session';
 
 const EXPIRED_MEMBER = { ...MEMBER, id: '999' };
-const getHealth = (signal?: AbortSignal) => unwrap(api.GET('/health', { signal }));
+const getHealth = (signal?: AbortSignal) => unwrapResponse(api.GET('/health', { signal }));
 
 function respondInChunks(chunks: Uint8Array[], intervalMs: number, isComplete = true): Response {
   const body = new ReadableStream({
@@ -53,7 +53,7 @@ describe('responses', () => {
   test('a read fails at once while offline', async () => {
     goOffline();
 
-    await expect(unwrap(api.GET('/me'))).rejects.toBeInstanceOf(NetworkError);
+    await expect(unwrapResponse(api.GET('/me'))).rejects.toBeInstanceOf(NetworkError);
     expect(sentRequests.map(({ path }) => path)).not.toContain('/me');
   });
 

@@ -46,15 +46,15 @@ def convert_attributes(attributes: Attributes, default_type: PlaceType | None) -
     warnings = []
     country_code = locate_country(lat, lon).country_code
     for keys, parse_values in _list_optional_parsers(country_code):
-        stated = {key: attributes[key] for key in keys if key in attributes}
-        if not stated:
+        attribute_subset = {key: attributes[key] for key in keys if key in attributes}
+        if not attribute_subset:
             continue
         try:
-            parsed = OptionalPlaceFields.model_validate(parse_values(stated))
+            parsed = OptionalPlaceFields.model_validate(parse_values(attribute_subset))
             check_depth_order(parsed.depth_min_m, parsed.depth_max_m)
             values |= parsed.model_dump(exclude_unset=True)
         except (ValueError, InvalidInputError) as error:
-            quoted = ", ".join(f"{key} {text[:60]!r}" for key, text in stated.items())
+            quoted = ", ".join(f"{key} {text[:60]!r}" for key, text in attribute_subset.items())
             warnings.append(f"{quoted}: {_describe_error(error)}")
     try:
         return Conversion(PlaceFields(name=attributes["name"], **values), warnings)
@@ -113,18 +113,27 @@ def _list_optional_parsers(
 ) -> Iterator[tuple[tuple[str, ...], Callable[[Attributes], FieldValues]]]:
     """Yield each group of attributes that is accepted or left out together, with its parser."""
     yield DEPTH_ATTRIBUTES, _parse_depths
-    yield ("seabed",), lambda stated: {"seabed": stated["seabed"].lower()}
+    yield ("seabed",), lambda attribute_subset: {"seabed": attribute_subset["seabed"].lower()}
     yield ("shelter_from",), _parse_shelter
-    yield ("services", *SERVICES), lambda stated: _parse_facilities(stated, "services")
-    yield ("amenities", *AMENITIES), lambda stated: _parse_facilities(stated, "amenities")
-    yield ("phone",), lambda stated: {"phone": parse_phone(stated["phone"], country_code)}
+    yield (
+        ("services", *SERVICES),
+        lambda attribute_subset: _parse_facilities(attribute_subset, "services"),
+    )
+    yield (
+        ("amenities", *AMENITIES),
+        lambda attribute_subset: _parse_facilities(attribute_subset, "amenities"),
+    )
+    yield (
+        ("phone",),
+        lambda attribute_subset: {"phone": parse_phone(attribute_subset["phone"], country_code)},
+    )
     yield ("vhf_channel",), _parse_vhf_channel
     yield ("description",), dict
 
 
-def _parse_depths(stated: Attributes) -> FieldValues:
+def _parse_depths(attribute_subset: Attributes) -> FieldValues:
     depth_min_m = depth_max_m = None
-    for key, text in stated.items():
+    for key, text in attribute_subset.items():
         minimum, maximum = parse_depth_range(text, "ft" if key.endswith("_ft") else "m")
         if "_max" not in key:
             depth_min_m = minimum
@@ -137,16 +146,16 @@ def _split_list(text: str, separators: str) -> list[str]:
     return [item.strip() for item in re.split(f"[{separators}]", text) if item.strip()]
 
 
-def _parse_shelter(stated: Attributes) -> FieldValues:
-    return {"shelter_from": _split_list(stated["shelter_from"].upper(), r",;|/\s")}
+def _parse_shelter(attribute_subset: Attributes) -> FieldValues:
+    return {"shelter_from": _split_list(attribute_subset["shelter_from"].upper(), r",;|/\s")}
 
 
-def _parse_facilities(stated: Attributes, field_name: str) -> FieldValues:
+def _parse_facilities(attribute_subset: Attributes, field_name: str) -> FieldValues:
     """Combine the list column `field_name` with the yes/no columns of single facilities."""
-    items = _split_list(stated.get(field_name, ""), ",;|/\n")
+    items = _split_list(attribute_subset.get(field_name, ""), ",;|/\n")
     facilities = [find_attribute(item) or item for item in items]
-    for facility in sorted(stated.keys() - {field_name}):
-        answer = stated[facility].lower()
+    for facility in sorted(attribute_subset.keys() - {field_name}):
+        answer = attribute_subset[facility].lower()
         if answer in YES_VALUES:
             facilities.append(facility)
         elif answer not in NO_VALUES:
@@ -154,6 +163,6 @@ def _parse_facilities(stated: Attributes, field_name: str) -> FieldValues:
     return {field_name: facilities} if facilities else {}
 
 
-def _parse_vhf_channel(stated: Attributes) -> FieldValues:
+def _parse_vhf_channel(attribute_subset: Attributes) -> FieldValues:
     # A numeric spreadsheet column turns channel 9 into 9.0.
-    return {"vhf_channel": re.sub(r"[.,]0+$", "", stated["vhf_channel"])}
+    return {"vhf_channel": re.sub(r"[.,]0+$", "", attribute_subset["vhf_channel"])}

@@ -28,7 +28,7 @@ def count_place_view(
     client_ip: ClientIp,
     body: ViewCreate | None = None,
 ) -> None:
-    """Counts once per viewer per UTC day. The contributor's own views do not count."""
+    """Ignores repeats within a UTC day, and views by the member who added the place."""
     if viewer is None:
         count_attempt(session, GUEST_VIEWS_PER_IP, client_ip)
         installation_id = body.installation_id if body else None

@@ -33,7 +33,7 @@ def decode_file(path: Path) -> list[ModelField]:
 
 
 class ForecastStore:
-    """One thread calls `refresh`; request threads read `runs`, which is replaced atomically."""
+    """One thread calls `refresh_runs`, which replaces `runs` atomically for request threads."""
 
     def __init__(self, directory: Path | None) -> None:
         self.runs: list[GriddedRun] = []
@@ -48,7 +48,7 @@ class ForecastStore:
         """Refresh at intervals until `stop_watching` is called."""
         while not self._stop_request.is_set():
             try:
-                self.refresh()
+                self.refresh_runs()
             except Exception:
                 logger.exception("Scanning FORECAST_DIRECTORY=%s failed", self._directory)
             self.initial_load.set()
@@ -57,7 +57,7 @@ class ForecastStore:
     def stop_watching(self) -> None:
         self._stop_request.set()
 
-    def refresh(self) -> None:
+    def refresh_runs(self) -> None:
         versions = self._list_files()
         if versions == self._versions:
             return

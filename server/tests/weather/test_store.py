@@ -22,30 +22,30 @@ def list_issue_times(store):
 
 
 def test_new_file_in_a_subdirectory_is_loaded(store, tmp_path):
-    store.refresh()
+    store.refresh_runs()
     (tmp_path / "next").mkdir()
     (tmp_path / "next" / "gfs.t06z.f000").write_bytes(encode_wind(10, issued_at=NEXT_CYCLE))
 
-    store.refresh()
+    store.refresh_runs()
 
     assert list_issue_times(store) == [NEXT_CYCLE, ISSUED_AT]
 
 
 def test_deleted_file_is_unloaded(store, tmp_path):
-    store.refresh()
+    store.refresh_runs()
     (tmp_path / "run.grib2").unlink()
 
-    store.refresh()
+    store.refresh_runs()
 
     assert store.runs == []
 
 
 def test_half_written_replacement_is_logged_once_and_changes_nothing(store, tmp_path, caplog):
-    store.refresh()
+    store.refresh_runs()
     (tmp_path / "run.grib2").write_bytes(encode_wind(20, hours=[0, 3], issued_at=NEXT_CYCLE)[:-9])
 
-    store.refresh()
-    store.refresh()
+    store.refresh_runs()
+    store.refresh_runs()
 
     assert list_issue_times(store) == [ISSUED_AT]
     assert caplog.text.count("run.grib2") == 1
@@ -65,7 +65,7 @@ def test_decoder_exit_skips_only_the_file_being_decoded(store, tmp_path, caplog,
     }
     monkeypatch.setattr(store, "_list_files", lambda: versions)
 
-    store.refresh()
+    store.refresh_runs()
 
     assert list_issue_times(store) == [ISSUED_AT]
     assert "corrupt.grib2" in caplog.text
@@ -75,7 +75,7 @@ def test_temporary_and_index_files_are_not_read(tmp_path, caplog):
     for name in ["run.grib2.part", "run.idx", ".run.grib2"]:
         (tmp_path / name).write_bytes(b"GRIB")
 
-    ForecastStore(tmp_path).refresh()
+    ForecastStore(tmp_path).refresh_runs()
 
     assert caplog.text == ""
 
@@ -85,6 +85,6 @@ def test_only_the_newest_runs_of_a_model_stay_in_memory(store, tmp_path):
     for index, issued_at in enumerate(issue_times):
         (tmp_path / f"{index}.grib2").write_bytes(encode_wind(10, issued_at=issued_at))
 
-    store.refresh()
+    store.refresh_runs()
 
     assert list_issue_times(store) == issue_times[::-1]

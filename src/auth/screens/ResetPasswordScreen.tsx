@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { api, unwrap } from '@/api/client';
+import { api, unwrapResponse } from '@/api/client';
 import { setSession } from '@/api/session';
 import { AuthScreen } from '@/auth/components/AuthScreen';
 import { CodeField, EmailField, NewPasswordField } from '@/auth/components/fields';
@@ -17,7 +17,7 @@ import { createSubmitHandler } from '@/auth/submission';
 import { playSuccessHaptic, showToast } from '@/ui';
 
 async function requestResetCode(email: string): Promise<void> {
-  await unwrap(api.POST('/auth/reset', { body: { email } }));
+  await unwrapResponse(api.POST('/auth/reset', { body: { email } }));
 }
 
 export function ResetPasswordScreen() {
@@ -91,7 +91,9 @@ function ConfirmationStep({ email, onBack }: { email: string; onBack: () => void
     defaultValues: { code: '', password: '' },
   });
   const submit = createSubmitHandler(form, async (values) => {
-    await setSession(await unwrap(api.POST('/auth/reset/confirm', { body: { email, ...values } })));
+    await setSession(
+      await unwrapResponse(api.POST('/auth/reset/confirm', { body: { email, ...values } })),
+    );
     playSuccessHaptic();
     showToast(t('reset.done'), { tone: 'success' });
     runWhileMounted(finishSignIn);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 
-import { api, unwrap } from '@/api/client';
+import { api, unwrapResponse } from '@/api/client';
 import { sessionState, setSession } from '@/api/session';
 import { AuthScreen } from '@/auth/components/AuthScreen';
 import { EmailField } from '@/auth/components/fields';
@@ -25,7 +25,7 @@ export function SignInScreen() {
     defaultValues: { email: useInitialEmail(), password: '' },
   });
   const submit = createSubmitHandler(form, async (body) => {
-    await setSession(await unwrap(api.POST('/auth/signin', { body })));
+    await setSession(await unwrapResponse(api.POST('/auth/signin', { body })));
     playSuccessHaptic();
     runWhileMounted(finishSignIn);
   });

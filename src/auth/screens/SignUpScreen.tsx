@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { api, unwrap } from '@/api/client';
+import { api, unwrapResponse } from '@/api/client';
 import { setSession } from '@/api/session';
 import { AuthScreen } from '@/auth/components/AuthScreen';
 import { EmailField, NewPasswordField } from '@/auth/components/fields';
@@ -29,7 +29,7 @@ export function SignUpScreen() {
     },
   });
   const submit = createSubmitHandler(form, async (body) => {
-    await setSession(await unwrap(api.POST('/auth/signup', { body })));
+    await setSession(await unwrapResponse(api.POST('/auth/signup', { body })));
     runWhileMounted(() => router.replace('/verify-email'));
   });
 

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { api, unwrap } from '@/api/client';
+import { api, unwrapResponse } from '@/api/client';
 import { useSessionUser } from '@/api/session';
 import { refreshAccount, storeAccount } from '@/auth/account';
 import { AuthScreen } from '@/auth/components/AuthScreen';
@@ -33,7 +33,7 @@ function VerificationForm({ email, isVerified }: { email: string; isVerified: bo
   const { isSubmitting, errors } = form.formState;
   const submit = createSubmitHandler(form, async ({ code }) => {
     try {
-      await storeAccount(await unwrap(api.POST('/auth/verify', { body: { email, code } })));
+      await storeAccount(await unwrapResponse(api.POST('/auth/verify', { body: { email, code } })));
     } catch (error) {
       // A code works once, so the error can follow an attempt whose response was lost.
       void refreshAccount();
@@ -66,7 +66,7 @@ function VerificationForm({ email, isVerified }: { email: string; isVerified: bo
       footer={
         <LinkRow>
           <ResendButton
-            onResend={() => unwrap(api.POST('/auth/verify/resend', { body: { email } }))}
+            onResend={() => unwrapResponse(api.POST('/auth/verify/resend', { body: { email } }))}
           />
           <LinkButton label={t('verify.later')} onPress={postponeVerification} />
         </LinkRow>

@@ -2,7 +2,7 @@
 import { toByteArray } from 'base64-js';
 import { z } from 'zod';
 
-import { backgroundApi, unwrap } from '@/api/client';
+import { backgroundApi, unwrapResponse } from '@/api/client';
 import { releaseQueryData, retainQueryData } from '@/api/retainedQueries';
 import type { Schemas } from '@/api/types';
 import { fetchTileManifest, getSetVersions, tileManifestQuery } from '@/chart/tiles/manifest';
@@ -87,7 +87,7 @@ function splitIntoBatches(items: InventoryItem[]): InventoryItem[][] {
 function fetchInventory({ bounds, includesImagery }: TileArea, signal?: AbortSignal) {
   const bbox = [bounds.west, bounds.south, bounds.east, bounds.north].join(',');
   const query = { bbox, includeImagery: includesImagery };
-  return unwrap(backgroundApi.GET('/tiles/inventory', { params: { query }, signal }));
+  return unwrapResponse(backgroundApi.GET('/tiles/inventory', { params: { query }, signal }));
 }
 
 async function requireFreeSpace(items: InventoryItem[]): Promise<void> {
@@ -166,7 +166,7 @@ export async function downloadAreaTiles(
   onProgress?.({ downloadedBytes, totalBytes });
   for (const batchItems of splitIntoBatches(missingItems)) {
     const body = { keys: batchItems.map(({ key }) => key) };
-    const batch = await unwrap(backgroundApi.POST('/tiles/batch', { body, signal }));
+    const batch = await unwrapResponse(backgroundApi.POST('/tiles/batch', { body, signal }));
     await runSerially(() => storeBatch(areaId, batch, getVersion));
     downloadedBytes += sumBytes(batchItems);
     onProgress?.({ downloadedBytes, totalBytes });

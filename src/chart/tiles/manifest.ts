@@ -1,6 +1,6 @@
 import { queryOptions } from '@tanstack/react-query';
 
-import { backgroundApi, unwrap } from '@/api/client';
+import { backgroundApi, unwrapResponse } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
 import type { Schemas } from '@/api/types';
 import { removeOutdatedTiles } from '@/chart/tiles/tileCache';
@@ -16,7 +16,7 @@ export function getSetVersions({ items }: TileManifest): Record<string, string> 
 }
 
 export async function fetchTileManifest(signal?: AbortSignal): Promise<TileManifest> {
-  const manifest = await unwrap(backgroundApi.GET('/tiles', { signal }));
+  const manifest = await unwrapResponse(backgroundApi.GET('/tiles', { signal }));
   await removeOutdatedTiles(getSetVersions(manifest)).catch((error) =>
     console.warn('Removing outdated tiles failed.', error),
   );

@@ -1,7 +1,7 @@
 /** The queue of tile requests, shared by every map and thumbnail. */
 import { fromByteArray } from 'base64-js';
 
-import { backgroundApi, unwrap } from '@/api/client';
+import { backgroundApi, unwrapResponse } from '@/api/client';
 import { getKnownSetVersion } from '@/chart/tiles/manifest';
 import { cacheTile } from '@/chart/tiles/tileCache';
 import { formatTileKey, type TileId } from '@/map-page/tileGrid';
@@ -36,7 +36,7 @@ async function fetchAndCacheTile(id: TileId): Promise<string | null> {
     },
     parseAs: 'arrayBuffer',
   });
-  const buffer = await unwrap(call);
+  const buffer = await unwrapResponse(call);
   if ((await call).response.status === 204) return null;
   const bytes = new Uint8Array(buffer ?? new ArrayBuffer(0));
   // With a full disk the tile is still displayed.

@@ -1,4 +1,4 @@
-import { api, unwrap } from '@/api/client';
+import { api, unwrapResponse } from '@/api/client';
 import { ApiError } from '@/api/errors';
 import { createGuideUpdate, type SectionFormValues } from '@/guides/editor/sectionForm';
 import { replaceCachedGuide } from '@/guides/queries';
@@ -14,11 +14,11 @@ export async function publishSection(
   const params = { path: { country_code: guide.countryCode } };
   const body = createGuideUpdate(guide, values);
   try {
-    replaceCachedGuide(await unwrap(api.PUT('/guides/{country_code}', { params, body })));
+    replaceCachedGuide(await unwrapResponse(api.PUT('/guides/{country_code}', { params, body })));
     return { status: 'published' };
   } catch (error) {
     if (!(error instanceof ApiError && error.code === 'edit_conflict')) throw error;
-    const latestGuide = await unwrap(api.GET('/guides/{country_code}', { params }));
+    const latestGuide = await unwrapResponse(api.GET('/guides/{country_code}', { params }));
     replaceCachedGuide(latestGuide);
     return { status: 'conflict', latestVersion: latestGuide.version };
   }

@@ -5,7 +5,7 @@ import {
   CHART_TILE_MAX_ZOOM,
   getAncestor,
   getBundledTileZoom,
-  projectPosition,
+  projectToTileGrid,
   SATELLITE_TILE_MAX_ZOOM,
   TILE_SIZE,
   type TileAddress,
@@ -25,8 +25,8 @@ function getBundledSource(setId: string, address: TileAddress, maxZoom: number):
 }
 
 function getClipBox({ bounds }: ImagerySet, { zoom, x, y }: TileAddress): Box {
-  const topLeft = projectPosition({ lat: bounds.north, lon: bounds.west }, zoom);
-  const bottomRight = projectPosition({ lat: bounds.south, lon: bounds.east }, zoom);
+  const topLeft = projectToTileGrid({ lat: bounds.north, lon: bounds.west }, zoom);
+  const bottomRight = projectToTileGrid({ lat: bounds.south, lon: bounds.east }, zoom);
   return {
     left: Math.max(0, topLeft.x - x) * TILE_SIZE,
     top: Math.max(0, topLeft.y - y) * TILE_SIZE,

@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 
-import { type ChartPin, ChartView, type ChartViewProps } from '@/chart';
+import { type ChartPin, MapPageHost, type MapPageHostProps } from '@/chart';
 import { useBoatPosition } from '@/places/boat/store';
 import type { PlaceSummary } from '@/places/types';
 
 /** Exceeds any review count, so that the count only orders the places within one bucket. */
 const POPULARITY_BUCKET_WEIGHT = 1000;
 
-type PlacesChartProps = Omit<ChartViewProps, 'pins' | 'selectedPin' | 'boat'> & {
+type PlacesChartProps = Omit<MapPageHostProps, 'pins' | 'selectedPin' | 'boat'> & {
   places: readonly PlaceSummary[];
   selectedPlace?: PlaceSummary;
 };
@@ -30,7 +30,7 @@ export function PlacesChart({ places, selectedPlace, ...chartProps }: PlacesChar
   const boat = useBoatPosition();
   const pins = useMemo(() => places.map(toChartPin), [places]);
   return (
-    <ChartView
+    <MapPageHost
       {...chartProps}
       pins={pins}
       selectedPin={selectedPlace && toChartPin(selectedPlace)}

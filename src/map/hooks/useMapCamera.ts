@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 
-import type { ChartViewHandle, Viewport } from '@/chart';
+import type { MapPageHostHandle, Viewport } from '@/chart';
 import type { Position } from '@/geo';
 import { getUncoveredCenter, isDefaultCamera, type VerticalInsets } from '@/map/camera';
 import { getLastCamera, saveCamera } from '@/map/store';
@@ -13,7 +13,7 @@ export type ShowPosition = (position: Position, minZoom?: number) => void;
 
 /** Restores, moves and saves the camera. `area` changes only when the map comes to rest. */
 export function useMapCamera() {
-  const chartRef = useRef<ChartViewHandle>(null);
+  const chartRef = useRef<MapPageHostHandle>(null);
   const [initialCamera] = useState(getLastCamera);
   const [area, setArea] = useState<MapArea>({ center: initialCamera });
 

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { api, unwrap } from '@/api/client';
+import { api, unwrapResponse } from '@/api/client';
 import { getContentStatus } from '@/api/queryView';
 import { getDistanceMeters, type Position } from '@/geo';
 import { PlaceRow } from '@/places/components/PlaceRow';
@@ -32,7 +32,8 @@ function useNearbyPlaces(origin: Position) {
   ].join(',');
   return useQuery({
     queryKey: ['mergeCandidates', bbox],
-    queryFn: ({ signal }) => unwrap(api.GET('/places', { params: { query: { bbox } }, signal })),
+    queryFn: ({ signal }) =>
+      unwrapResponse(api.GET('/places', { params: { query: { bbox } }, signal })),
     select: ({ items }) =>
       [...items].sort((a, b) => getDistanceMeters(origin, a) - getDistanceMeters(origin, b)),
     meta: { isPersisted: false },

@@ -4,7 +4,7 @@ import Animated from 'react-native-reanimated';
 
 import type { Position } from '@/geo';
 import { NearbyHeader } from '@/nearby/components/NearbyHeader';
-import { NearbyList } from '@/nearby/components/NearbyList';
+import { NearbyPlaceList } from '@/nearby/components/NearbyPlaceList';
 import { useForecastPrefetch } from '@/nearby/hooks/useForecastPrefetch';
 import { useNearby } from '@/nearby/hooks/useNearby';
 import { SLIDE_DURATION_MS, useSheetDrag } from '@/nearby/hooks/useSheetDrag';
@@ -41,9 +41,9 @@ export function NearbySheet({
   const styles = useStyles();
   const nearby = useNearby(filteredPlaces, area);
   useForecastPrefetch(nearby);
-  const travel = expandedHeight - collapsedHeight;
+  const dragRange = expandedHeight - collapsedHeight;
   const { gesture, slideStyle, isDragging } = useSheetDrag({
-    travel,
+    dragRange,
     isExpanded,
     onExpandedChange,
   });
@@ -69,7 +69,7 @@ export function NearbySheet({
           </MaxFontScaleContext>
         </View>
       </GestureDetector>
-      {isListVisible && <NearbyList nearby={nearby} onAddPlace={onAddPlace} />}
+      {isListVisible && <NearbyPlaceList nearby={nearby} onAddPlace={onAddPlace} />}
     </Animated.View>
   );
 }

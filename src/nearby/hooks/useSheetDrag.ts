@@ -18,13 +18,13 @@ const PROJECTION_SECONDS = 0.2;
 
 type Options = {
   /** The difference between the expanded and the collapsed height. */
-  travel: number;
+  dragRange: number;
   isExpanded: boolean;
   onExpandedChange(isExpanded: boolean): void;
 };
 
 /** Slides a sheet between two positions. `isDragging` stays true until the sheet is at rest. */
-export function useSheetDrag({ travel, isExpanded, onExpandedChange }: Options) {
+export function useSheetDrag({ dragRange, isExpanded, onExpandedChange }: Options) {
   const progress = useSharedValue(isExpanded ? 1 : 0);
   const [isDragging, setIsDragging] = useState(false);
 
@@ -40,19 +40,19 @@ export function useSheetDrag({ travel, isExpanded, onExpandedChange }: Options) 
     return Gesture.Pan()
       .activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
       .onStart(() => scheduleOnRN(setIsDragging, true))
-      .onChange(({ changeY }) => progress.set(clamp(progress.get() - changeY / travel, 0, 1)))
+      .onChange(({ changeY }) => progress.set(clamp(progress.get() - changeY / dragRange, 0, 1)))
       .onEnd(({ velocityY }) => {
-        const shouldExpand = progress.get() - (velocityY * PROJECTION_SECONDS) / travel > 0.5;
+        const shouldExpand = progress.get() - (velocityY * PROJECTION_SECONDS) / dragRange > 0.5;
         progress.set(
           withTiming(shouldExpand ? 1 : 0, SLIDE_TIMING, () => {
             scheduleOnRN(finishDrag, shouldExpand);
           }),
         );
       });
-  }, [isExpanded, onExpandedChange, progress, travel]);
+  }, [isExpanded, onExpandedChange, progress, dragRange]);
 
   const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (1 - progress.get()) * travel }],
+    transform: [{ translateY: (1 - progress.get()) * dragRange }],
   }));
 
   return { gesture, slideStyle, isDragging };

@@ -9,7 +9,7 @@ import { Button, Sheet } from '@/ui';
 interface ConflictSheetProps {
   conflict: EditConflict;
   fields: PlaceFields;
-  onResolve: (winner: 'mine' | 'theirs') => void;
+  onResolve: (resolution: 'mine' | 'theirs') => void;
   onClose: () => void;
 }
 

@@ -64,11 +64,11 @@ export function EditPlaceForm({ place, entryId, initialStep }: EditPlaceFormProp
   /** Bases the edit on the server's current place, and saves it again. */
   function resolveConflict(
     { fields, place: currentPlace }: EditConflict,
-    winner: 'mine' | 'theirs',
+    resolution: 'mine' | 'theirs',
   ) {
     const keptChanges = pickFields(
       getChanges(values, getCheckedCountryCode(values)),
-      (name) => winner === 'mine' || !fields.includes(name),
+      (name) => resolution === 'mine' || !fields.includes(name),
     );
     const { allowDuplicate, instanceId, depthUnit } = values;
     form.reset(
@@ -107,7 +107,7 @@ export function EditPlaceForm({ place, entryId, initialStep }: EditPlaceFormProp
         <ConflictSheet
           conflict={conflict}
           fields={toPlaceFields(values)}
-          onResolve={(winner) => resolveConflict(conflict, winner)}
+          onResolve={(resolution) => resolveConflict(conflict, resolution)}
           onClose={state.clearFailure}
         />
       )}

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 
-import { ChartView, type ChartViewHandle, PLACE_ZOOM, type Viewport } from '@/chart';
+import { MapPageHost, type MapPageHostHandle, PLACE_ZOOM, type Viewport } from '@/chart';
 import { formatCoordinates, isWithinBounds, type Position } from '@/geo';
 import type { PlaceFormState } from '@/place-form/hooks/usePlaceForm';
 import { useBoatPosition } from '@/places/boat/store';
@@ -27,7 +27,7 @@ function useIsKeyboardOpen(): boolean {
 export function PositionMap({ state }: { state: PlaceFormState }) {
   const { form, values, check, resetPositionChecks } = state;
   const { lat, lon, type } = values;
-  const chartRef = useRef<ChartViewHandle>(null);
+  const chartRef = useRef<MapPageHostHandle>(null);
   const viewportRef = useRef<Viewport | null>(null);
   const boat = useBoatPosition();
   const regularHeight = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
@@ -54,7 +54,7 @@ export function PositionMap({ state }: { state: PlaceFormState }) {
   }
 
   return (
-    <ChartView
+    <MapPageHost
       ref={chartRef}
       initialCamera={{ lat, lon, zoom: PLACE_ZOOM }}
       pins={check.nearbyPlaces}

@@ -1,7 +1,7 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { api, unwrap } from '@/api/client';
+import { api, unwrapResponse } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
 import { type CompassPoint, getDistanceMeters } from '@/geo';
 import { isCovered } from '@/place-form/coverage';
@@ -25,7 +25,8 @@ function getPositionQueryOptions({ lat, lon, type, base }: PlaceFormValues) {
   const query = { lat, lon, type, excludedPlaceId };
   return queryOptions({
     queryKey: ['positionCheck', query],
-    queryFn: ({ signal }) => unwrap(api.GET('/position-check', { params: { query }, signal })),
+    queryFn: ({ signal }) =>
+      unwrapResponse(api.GET('/position-check', { params: { query }, signal })),
     meta: { isPersisted: false },
   });
 }

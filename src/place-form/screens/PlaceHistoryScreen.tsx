@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { api, unwrap } from '@/api/client';
+import { api, unwrapResponse } from '@/api/client';
 import { useIsOnline } from '@/api/connectivity';
 import { getQueryView } from '@/api/queryView';
 import { openAsMember } from '@/auth/guard';
@@ -30,7 +30,7 @@ function usePlaceEdits(placeId: string) {
   return useInfiniteQuery({
     queryKey: getPlaceEditsQueryKey(placeId),
     queryFn: ({ pageParam: cursor, signal }) =>
-      unwrap(
+      unwrapResponse(
         api.GET('/places/{place_id}/edits', {
           params: { path: { place_id: placeId }, query: { cursor } },
           signal,

@@ -1,8 +1,8 @@
 import { ref } from 'valtio';
 
-import { backgroundApi, unwrap } from '@/api/client';
+import { backgroundApi, unwrapResponse } from '@/api/client';
 import { ApiError, NetworkError } from '@/api/errors';
-import type { Bounds } from '@/geo';
+import { type Bounds, clampBounds } from '@/geo';
 import { type PlaceFilters, toFilterQuery } from '@/places/filters/filters';
 import { PlaceIndexStore } from '@/places/index/PlaceIndexStore';
 import { selectBatch } from '@/places/index/selectBatch';
@@ -13,11 +13,9 @@ import type { PlaceSummary } from '@/places/types';
 const PUBLISH_INTERVAL_MS = 3_000;
 const RETRY_DELAY_MS = 30_000;
 
-function formatBbox({ west, south, east, north }: Bounds): string {
-  const clamp = (degrees: number, limit: number) => Math.max(-limit, Math.min(limit, degrees));
-  return [clamp(west, 180), clamp(south, 90), clamp(east, 180), clamp(north, 90)]
-    .map((degrees) => degrees.toFixed(5))
-    .join(',');
+function formatBbox(bounds: Bounds): string {
+  const { west, south, east, north } = clampBounds(bounds);
+  return [west, south, east, north].map((degrees) => degrees.toFixed(5)).join(',');
 }
 
 /** Downloads the cells that differ from the server's, and publishes them in `placeIndexState`. */
@@ -86,7 +84,9 @@ export class PlaceIndexSync {
     await this.load();
     if (signal.aborted || isAreaStored(placeIndexState.content, viewport)) return;
     const query = { bbox: formatBbox(viewport), ...toFilterQuery(filters) };
-    const { items } = await unwrap(backgroundApi.GET('/places', { params: { query }, signal }));
+    const { items } = await unwrapResponse(
+      backgroundApi.GET('/places', { params: { query }, signal }),
+    );
     items.forEach((place) => this.store.setOverride(place.id, place));
     this.publish();
   }
@@ -113,7 +113,7 @@ export class PlaceIndexSync {
     const { signal } = this.lifetime;
     await this.waitForViewRequest();
     const earlierOverrides = this.store.copyOverrides();
-    const manifest = await unwrap(backgroundApi.GET('/place-index/manifest', { signal }));
+    const manifest = await unwrapResponse(backgroundApi.GET('/place-index/manifest', { signal }));
     const staleKeys = new Set(await this.store.compareManifest(manifest));
     this.publish();
 
@@ -122,7 +122,9 @@ export class PlaceIndexSync {
       await this.waitForViewRequest();
       const { cellKeys, isInView } = selectBatch([...staleKeys], this.viewport);
       const params = { query: { keys: cellKeys.join(',') } };
-      const cells = await unwrap(backgroundApi.GET('/place-index/cells', { params, signal }));
+      const cells = await unwrapResponse(
+        backgroundApi.GET('/place-index/cells', { params, signal }),
+      );
       await this.store.saveCells(manifest.generation, cells);
       cellKeys.forEach((key) => staleKeys.delete(key));
       const isDue = isInView || Date.now() - this.publishedAt > PUBLISH_INTERVAL_MS;

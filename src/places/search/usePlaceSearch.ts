@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useDeferredValue, useMemo } from 'react';
 
-import { api, unwrap } from '@/api/client';
+import { api, unwrapResponse } from '@/api/client';
 import { useIsOnline } from '@/api/connectivity';
 import { usePlaces } from '@/places/hooks/usePlaces';
 import { useIsAreaStored } from '@/places/index/state';
@@ -35,7 +35,8 @@ export function usePlaceSearch(text: string): PlaceSearch {
   const isTypingPaused = useDebouncedValue(q, DEBOUNCE_MS) === q;
   const { data, isError } = useQuery({
     queryKey: ['placeSearch', q],
-    queryFn: ({ signal }) => unwrap(api.GET('/places', { params: { query: { q } }, signal })),
+    queryFn: ({ signal }) =>
+      unwrapResponse(api.GET('/places', { params: { query: { q } }, signal })),
     enabled: q !== '' && isTypingPaused && isOnline,
     meta: { isPersisted: false },
   });

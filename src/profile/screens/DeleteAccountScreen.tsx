@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { api, unwrap } from '@/api/client';
+import { api, unwrapResponse } from '@/api/client';
 import { MemberGate } from '@/auth/components/MemberGate';
 import { useWhileMounted } from '@/auth/hooks/useWhileMounted';
 import { deleteLocalMemberData } from '@/auth/signOut';
@@ -49,7 +49,7 @@ function DeletionForm() {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await unwrap(api.DELETE('/me', { body }));
+    await unwrapResponse(api.DELETE('/me', { body }));
     runWhileMounted(() => goBack('/profile'));
     await deleteLocalMemberData();
     showToast(t('deletion.done'));

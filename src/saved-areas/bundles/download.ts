@@ -1,6 +1,6 @@
 import { toByteArray } from 'base64-js';
 
-import { backgroundApi, unwrap } from '@/api/client';
+import { backgroundApi, unwrapResponse } from '@/api/client';
 import { retainQueryData } from '@/api/retainedQueries';
 import { sessionState } from '@/api/session';
 import { InsufficientStorageError } from '@/chart';
@@ -49,7 +49,7 @@ async function downloadInBatches(
 async function downloadBundleBatch(collectionId: string, placeIds: string[], signal: AbortSignal) {
   const viewerId = getOwnerId(sessionState);
   const fetchedAt = Date.now();
-  const { items } = await unwrap(
+  const { items } = await unwrapResponse(
     backgroundApi.POST('/areas/bundles', { body: { placeIds }, signal }),
   );
   await runSerially(async () => {
@@ -88,7 +88,7 @@ export async function downloadBundles(
 }
 
 async function downloadThumbnailBatch(keys: string[], signal: AbortSignal): Promise<void> {
-  const { items } = await unwrap(
+  const { items } = await unwrapResponse(
     backgroundApi.POST('/areas/thumbnails', { body: { keys }, signal }),
   );
   for (const { key, data } of items) {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getContentStatus } from '@/api/queryView';
-import type { Bounds } from '@/geo';
+import { type Bounds, clampBounds } from '@/geo';
 import { AreaStatus } from '@/saved-areas/components/AreaStatus';
 import { AreaSummary } from '@/saved-areas/components/AreaSummary';
 import { SaveAreaForm } from '@/saved-areas/components/SaveAreaForm';
@@ -15,17 +15,6 @@ interface SaveAreaSheetProps {
   bounds: Bounds;
   isOpen: boolean;
   onClose: () => void;
-}
-
-/** A map that is zoomed far out reports bounds beyond the world. */
-function clampBounds({ west, south, east, north }: Bounds): Bounds {
-  const clamp = (degrees: number, limit: number) => Math.max(-limit, Math.min(limit, degrees));
-  return {
-    west: clamp(west, 180),
-    south: clamp(south, 90),
-    east: clamp(east, 180),
-    north: clamp(north, 90),
-  };
 }
 
 export function SaveAreaSheet({ bounds, isOpen, onClose }: SaveAreaSheetProps) {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DEPTH_UNITS } from '@/geo';
 import { NavigationNotice } from '@/notice/components/NavigationNotice';
-import { setDepthUnit, setThemePreference, THEME_PREFERENCES, useSettings } from '@/settings/store';
+import { setDepthUnit, setThemeSetting, THEME_SETTINGS, useSettings } from '@/settings/store';
 import { Card, Logo, Section, SegmentedControl, spacing, StackScreen, Text } from '@/ui';
 
 export function SettingsScreen() {
@@ -29,9 +29,9 @@ export function SettingsScreen() {
         <Card>
           <SegmentedControl
             label={t('theme.title')}
-            options={THEME_PREFERENCES.map((value) => ({ value, label: t(`theme.${value}`) }))}
+            options={THEME_SETTINGS.map((value) => ({ value, label: t(`theme.${value}`) }))}
             value={theme}
-            onChange={setThemePreference}
+            onChange={setThemeSetting}
           />
           <Text variant="caption" color="textSecondary">
             {t('theme.hint')}

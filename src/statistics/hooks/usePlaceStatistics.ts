@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { api, unwrap } from '@/api/client';
+import { api, unwrapResponse } from '@/api/client';
 import type { Schemas } from '@/api/types';
 import { useEventStream } from '@/api/useEventStream';
 
@@ -10,7 +10,7 @@ export type PlaceStatistics = Schemas['PlaceStatistics'];
 export function usePlaceStatistics() {
   const query = useQuery({
     queryKey: ['placeStatistics'],
-    queryFn: ({ signal }) => unwrap(api.GET('/me/places/stats', { signal })),
+    queryFn: ({ signal }) => unwrapResponse(api.GET('/me/places/stats', { signal })),
   });
   const { isLive } = useEventStream('/me/places/stats/stream', () => void query.refetch());
   return { query, isLive };

@@ -9,7 +9,7 @@ import {
   shadowsByScheme,
 } from '@/ui/theme/tokens';
 
-export type ThemePreference = ColorScheme | 'system';
+export type ThemeSetting = ColorScheme | 'system';
 
 export interface Theme {
   scheme: ColorScheme;
@@ -25,7 +25,7 @@ const themes: Record<ColorScheme, Theme> = {
 const ThemeContext = createContext(themes.light);
 
 interface ThemeProviderProps {
-  preference: ThemePreference;
+  preference: ThemeSetting;
   children: ReactNode;
 }
 

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createRef } from 'react';
 
-import { type ChartPin, ChartView, type ChartViewHandle } from '@/chart';
+import { type ChartPin, MapPageHost, type MapPageHostHandle } from '@/chart';
 
 import { tileSets } from '../../dev/memory-server/routes/tiles';
 import {
@@ -23,7 +23,7 @@ const NOT_STORED_NOTICE = 'Chart detail for this area is not stored on your phon
 const NO_IMAGERY_NOTICE = 'No detailed imagery here';
 
 test('the map returns with its viewport, pins and selection after the WebView reloads', async () => {
-  await renderWithProviders(<ChartView initialCamera={CAMERA} pins={PINS} selectedPin={PIN} />);
+  await renderWithProviders(<MapPageHost initialCamera={CAMERA} pins={PINS} selectedPin={PIN} />);
   const pannedCamera = { lat: 38.5, lon: 20.6, zoom: 9 };
   await loadMapPage({ ...pannedCamera, bounds: { west: 20, south: 38, east: 21, north: 39 } });
   fakeAdapters.webView.postedMessages.length = 0;
@@ -36,8 +36,8 @@ test('the map returns with its viewport, pins and selection after the WebView re
 });
 
 test('a camera move waits for the page, and is not repeated after a reload', async () => {
-  const ref = createRef<ChartViewHandle>();
-  await renderWithProviders(<ChartView ref={ref} initialCamera={CAMERA} />);
+  const ref = createRef<MapPageHostHandle>();
+  await renderWithProviders(<MapPageHost ref={ref} initialCamera={CAMERA} />);
   act(() => ref.current?.moveTo({ lat: 17, lon: -61.76 }, 14));
   expect(fakeAdapters.webView.postedMessages).toEqual([]);
 
@@ -50,11 +50,11 @@ test('a camera move waits for the page, and is not repeated after a reload', asy
 });
 
 test('a new boat position does not resend the pins', async () => {
-  await renderWithProviders(<ChartView initialCamera={CAMERA} pins={PINS} />);
+  await renderWithProviders(<MapPageHost initialCamera={CAMERA} pins={PINS} />);
   await loadMapPage();
   const boat = { lat: 38.7, lon: 20.7, accuracyM: 5, headingDeg: 90 };
 
-  screen.rerender(<ChartView initialCamera={CAMERA} pins={PINS} boat={boat} />);
+  screen.rerender(<MapPageHost initialCamera={CAMERA} pins={PINS} boat={boat} />);
 
   expect(getLastMapMessage('boat')?.boat).toEqual(boat);
   expect(listMapMessages('pins')).toHaveLength(1);
@@ -62,7 +62,7 @@ test('a new boat position does not resend the pins', async () => {
 
 test('a press on a pin reports its id', async () => {
   const onPinPress = jest.fn();
-  await renderWithProviders(<ChartView initialCamera={CAMERA} onPinPress={onPinPress} />);
+  await renderWithProviders(<MapPageHost initialCamera={CAMERA} onPinPress={onPinPress} />);
 
   await sendFromMapPage({ type: 'pinPress', id: '1' });
 
@@ -70,7 +70,7 @@ test('a press on a pin reports its id', async () => {
 });
 
 test('the legend has the scale and the attribution', async () => {
-  await renderWithProviders(<ChartView initialCamera={CAMERA} />);
+  await renderWithProviders(<MapPageHost initialCamera={CAMERA} />);
 
   await loadMapPage();
 
@@ -79,7 +79,7 @@ test('the legend has the scale and the attribution', async () => {
 });
 
 test('a requested tile is sent to the page', async () => {
-  await renderWithProviders(<ChartView initialCamera={CAMERA} />);
+  await renderWithProviders(<MapPageHost initialCamera={CAMERA} />);
   await loadMapPage();
 
   await sendFromMapPage({ type: 'tileRequests', requests: [TILE_REQUEST] });
@@ -90,7 +90,7 @@ test('a requested tile is sent to the page', async () => {
 test('offline, the map says that detail is not stored until it can be loaded', async () => {
   jest.useFakeTimers();
   goOffline();
-  await renderWithProviders(<ChartView initialCamera={CAMERA} />);
+  await renderWithProviders(<MapPageHost initialCamera={CAMERA} />);
   await loadMapPage();
   await sendFromMapPage({ type: 'tileRequests', requests: [TILE_REQUEST] });
   expect(await screen.findByText(NOT_STORED_NOTICE)).toBeOnTheScreen();
@@ -103,7 +103,7 @@ test('offline, the map says that detail is not stored until it can be loaded', a
 });
 
 test('satellite says when it has no detailed imagery', async () => {
-  await renderWithProviders(<ChartView initialCamera={CAMERA} mapStyle="satellite" />);
+  await renderWithProviders(<MapPageHost initialCamera={CAMERA} mapStyle="satellite" />);
 
   await loadMapPage();
 
@@ -120,7 +120,7 @@ test('inside fine imagery, its credit replaces the notice', async () => {
     maxZoom: 14,
     attribution: 'Copernicus',
   });
-  await renderWithProviders(<ChartView initialCamera={CAMERA} mapStyle="satellite" />);
+  await renderWithProviders(<MapPageHost initialCamera={CAMERA} mapStyle="satellite" />);
 
   await loadMapPage();
 

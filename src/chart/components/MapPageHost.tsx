@@ -38,14 +38,14 @@ export const PLACE_ZOOM = 14;
 const NO_PINS: ChartPin[] = [];
 
 /** Both methods centre their target in the part of the map that `insets` leaves uncovered. */
-export type ChartViewHandle = {
+export type MapPageHostHandle = {
   /** Keeps the current zoom when `zoom` is omitted. */
   moveTo(position: Position, zoom?: number): void;
   fitBounds(bounds: Bounds, maxZoom?: number): void;
 };
 
-export type ChartViewProps = {
-  ref?: Ref<ChartViewHandle>;
+export type MapPageHostProps = {
+  ref?: Ref<MapPageHostHandle>;
   initialCamera: Camera;
   /** Keep the array's identity between renders: each new array is encoded again. */
   pins?: readonly ChartPin[];
@@ -66,7 +66,7 @@ export type ChartViewProps = {
 };
 
 /** Hosts the map page. The props are the whole state, so a reloaded page is restored from them. */
-export function ChartView({
+export function MapPageHost({
   ref,
   initialCamera,
   pins = NO_PINS,
@@ -78,7 +78,7 @@ export function ChartView({
   isInteractive = true,
   style,
   ...handlers
-}: ChartViewProps): ReactElement {
+}: MapPageHostProps): ReactElement {
   const { t } = useTranslation('chart');
   const { scheme: colorScheme } = useTheme();
   const { webViewRef, sendToPage, initializePage, connection } = usePageConnection();

@@ -25,7 +25,7 @@ import { TonightTag } from '@/weather/components/TonightTag';
 /** A list with fewer rows ends with an invitation to add a place. */
 const SPARSE_ROW_COUNT = 5;
 
-interface NearbyListProps {
+interface NearbyPlaceListProps {
   nearby: Nearby;
   onAddPlace(position: Position): void;
 }
@@ -34,7 +34,7 @@ function RowSeparator() {
   return <Separator style={styles.separator} />;
 }
 
-export function NearbyList({ nearby, onAddPlace }: NearbyListProps) {
+export function NearbyPlaceList({ nearby, onAddPlace }: NearbyPlaceListProps) {
   const { t } = useTranslation('nearby');
   const order = useNearbyOrder();
   const places = useOrderedPlaces(nearby, order);
