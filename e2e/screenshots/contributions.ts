@@ -8,6 +8,7 @@ import {
   LONG_NAME,
   scrollPlaceTo,
 } from '../support/contributions';
+import { waitForPlaceIndex } from '../support/placeIndex';
 import { expect, test } from '../support/screenshots';
 import { createApiClient, createMember, signInSampleMember } from '../support/server';
 
@@ -79,6 +80,8 @@ test('a place that is loading, failed, missing or offline', async ({ app, page, 
   await capture('warnings-failed');
   await app.restoreRequests();
 
+  await app.restart('/');
+  await waitForPlaceIndex(page);
   await app.restart(await findPlacePath('Port Atheni sample'));
   await waitForText(page, 'lost its marker');
   await page.waitForLoadState('networkidle');
