@@ -79,3 +79,12 @@ export async function clearMemberQueries(): Promise<void> {
   await removeCachedMemberQueries();
   void queryClient.resetQueries(filters);
 }
+
+/** Refetches the queries under `queryKey`, after their data has changed on the server. */
+export async function refetchChangedQueries(queryKey: QueryKey): Promise<void> {
+  const hasNoData = ({ state }: Query) => state.data === undefined;
+  const isFirstFetchRunning = queryClient.isFetching({ queryKey, predicate: hasNoData }) > 0;
+  await queryClient.invalidateQueries({ queryKey });
+  // An invalidation joins a running first fetch, whose response may predate the change.
+  if (isFirstFetchRunning) await queryClient.invalidateQueries({ queryKey });
+}

@@ -2,7 +2,7 @@
 
 import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 
-import { queryClient } from '@/api/queryClient';
+import { queryClient, refetchChangedQueries } from '@/api/queryClient';
 import {
   categoriesQuery,
   createPostsQuery,
@@ -37,7 +37,7 @@ function removeItem(queryKey: QueryKey, itemId: string): void {
 }
 
 function refetchQueries(...queryKeys: QueryKey[]): void {
-  for (const queryKey of queryKeys) void queryClient.invalidateQueries({ queryKey });
+  for (const queryKey of queryKeys) void refetchChangedQueries(queryKey);
 }
 
 export function refetchPosts(parent: PostParent): void {

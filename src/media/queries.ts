@@ -1,7 +1,7 @@
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 
 import { api, unwrapResponse } from '@/api/client';
-import { queryClient } from '@/api/queryClient';
+import { queryClient, refetchChangedQueries } from '@/api/queryClient';
 import type { Media, MediaKind, PlaceMedia } from '@/media/types';
 
 export function getPlaceMediaQuery(placeId: string) {
@@ -44,5 +44,5 @@ export function updateCachedMedia(
     (media) =>
       media && { ...media, [section]: { ...media[section], items: update(media[section].items) } },
   );
-  void queryClient.invalidateQueries({ queryKey });
+  void refetchChangedQueries(queryKey);
 }

@@ -1,7 +1,7 @@
 import { type InfiniteData, infiniteQueryOptions } from '@tanstack/react-query';
 
 import { api, unwrapResponse } from '@/api/client';
-import { queryClient } from '@/api/queryClient';
+import { queryClient, refetchChangedQueries } from '@/api/queryClient';
 import type { RetainedEntry } from '@/api/retainedQueries';
 import type { Schemas } from '@/api/types';
 
@@ -39,5 +39,5 @@ export function updateCachedReviews(
 ): void {
   const { queryKey } = getReviewsQuery(placeId);
   queryClient.setQueryData(queryKey, (data) => data && { ...data, pages: data.pages.map(update) });
-  void queryClient.invalidateQueries({ queryKey });
+  void refetchChangedQueries(queryKey);
 }

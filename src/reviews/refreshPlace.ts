@@ -1,9 +1,9 @@
-import { queryClient } from '@/api/queryClient';
+import { refetchChangedQueries } from '@/api/queryClient';
 import { syncPlaceIndex } from '@/places/index/actions';
 import { getPlaceQueryKey } from '@/places/queries';
 
 /** Updates the rating, warning badge and cover photo on the place's screen, pin and card. */
 export function refreshPlace(placeId: string): void {
-  void queryClient.invalidateQueries({ queryKey: getPlaceQueryKey(placeId) });
+  void refetchChangedQueries(getPlaceQueryKey(placeId));
   void syncPlaceIndex();
 }
